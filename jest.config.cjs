@@ -4,7 +4,7 @@ const nodeProject = {
   testEnvironment: 'node',
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/functions/node_modules/'],
   transform: {
-    '\\.m?js$': ['babel-jest', { configFile: false, presets: [['@babel/preset-env', { targets: { node: 'current' } }]] }]
+    '\\.m?js$': ['babel-jest', { configFile: false, targets: { node: 'current' }, presets: ['@babel/preset-env'] }]
   },
   transformIgnorePatterns: ['/node_modules/(?!(nanoid|@date-fns|jose|uuid)/)']
 }
