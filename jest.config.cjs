@@ -6,7 +6,7 @@ const nodeProject = {
   transform: {
     '\\.m?js$': ['babel-jest', { configFile: false, targets: { node: 'current' }, presets: ['@babel/preset-env'] }]
   },
-  transformIgnorePatterns: ['/node_modules/(?!(nanoid|@date-fns|jose|uuid)/)']
+  transformIgnorePatterns: ['/node_modules/(?!(nanoid|@date-fns|@exodus|jose|uuid|p-limit|yocto-queue)/)']
 }
 
 module.exports = {
@@ -28,7 +28,7 @@ module.exports = {
       transform: { '\\.m?js$': 'babel-jest' },
       transformIgnorePatterns: [
         '/node_modules/(?!(@?react-native[^/]*|@shopify|@reduxjs|@date-fns|@dr.pogodin|@bam.tech|@redux-saga|' +
-          'lucide-react-native|react-redux|redux-saga|immer|nanoid|date-fns)/)'
+          'lucide-react-native|react-redux|redux-saga|immer|nanoid|date-fns|@exodus|p-limit|yocto-queue)/)'
       ],
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setup-views.js']
     }

@@ -1,0 +1,62 @@
+// Parses delimited text into columns and rows. A rowNumber counts as a spreadsheet does: from 1, with empty rows.
+
+import Papa from 'papaparse'
+
+import { unescapeFormula } from '#core/backup/csv.js'
+
+import { matchColumns, matchHeading } from './columns.js'
+import { ImportError } from './import-error.js'
+import { checkRowCount } from './import-limits.js'
+
+const DELIMITERS = [',', ';', '\t', '|']
+const HEADER_SEARCH_ROW_COUNT = 50
+const MAX_HEADING_LENGTH = 60
+
+const NO_HEADER_MESSAGE = 'No column headings were found. ' +
+  'Add a row above the list with headings such as Client, Phone, Yard and Horse.'
+
+function cleanCell (cell) {
+  return unescapeFormula(cell.replace(/[\u00a0\u202f]/g, ' ').trim())
+}
+
+function countKnownHeadings (cells) {
+  return new Set(cells.filter((cell) => cell.length <= MAX_HEADING_LENGTH).map(matchHeading).filter(Boolean)).size
+}
+
+// Papa Parse misjudges the delimiter under a title row, so take the delimiter and row with the most known headings.
+function findHeader (text) {
+  let header = { knownHeadingCount: 0 }
+  for (const delimiter of DELIMITERS) {
+    Papa.parse(text, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT }).data.forEach((cells, index) => {
+      const knownHeadingCount = countKnownHeadings(cells)
+      if (knownHeadingCount > header.knownHeadingCount) {
+        header = { knownHeadingCount, delimiter, rowNumber: index + 1, headings: cells.map(cleanCell) }
+      }
+    })
+  }
+  if (header.knownHeadingCount === 0) throw new ImportError(NO_HEADER_MESSAGE)
+  return header
+}
+
+export function parseTable (text) {
+  const { delimiter, headings, rowNumber: headerRowNumber } = findHeader(text)
+  const rows = []
+  let rowNumber = 0
+
+  function addRow ({ data, errors }) {
+    rowNumber += 1
+    // An open quotation mark swallows the rows after it, so no later row can be trusted.
+    if (errors.length > 0) {
+      throw new ImportError(`Row ${rowNumber} has a quotation mark (") that isn’t closed. Fix it and try again.`)
+    }
+    if (rowNumber <= headerRowNumber) return
+    const cells = data.map(cleanCell)
+    const isRepeatedHeader = headings.every((heading, index) => cells[index] === heading)
+    if (cells.some(Boolean) && !isRepeatedHeader) rows.push({ rowNumber, cells })
+    checkRowCount(rows.length)
+  }
+
+  Papa.parse(text, { delimiter, newline: '\n', step: addRow })
+  if (rows.length === 0) throw new ImportError('This file has headings but no rows under them.')
+  return { columns: matchColumns(headings), rows }
+}
