@@ -1,0 +1,91 @@
+// The page of a share's records. A long share is split into pages, so that each stays light on a weak signal.
+
+import { formatCount } from '../../shared/format-count.js'
+import { html } from '../../shared/html.js'
+import {
+  renderEvidenceNote, renderLabel, renderReportHeading, renderVisitSection
+} from '../../shared/report/report-html.js'
+
+// With the styles, script and heading, a page stays under 60 KB unless a single visit exceeds this by itself.
+const MAX_SECTIONS_BYTE_SIZE = 40000
+const PLAYBACK_RATES = [0.25, 0.5, 1]
+
+function renderPreview (item, sharePath) {
+  if (!item.isUploaded) return html`<p class="placeholder">Still uploading</p>`
+  const originalUrl = `${sharePath}/media/${item.id}/original`
+  const thumbnailUrl = `${sharePath}/media/${item.id}/thumbnail`
+
+  if (item.kind === 'audio') {
+    return html`<audio controls preload="none" aria-label="${item.title}" src="${originalUrl}"></audio>`
+  }
+  if (item.kind === 'video') {
+    const buttons = PLAYBACK_RATES.map((rate) => (
+      html`<button value="${rate}" aria-pressed="${String(rate === 1)}">${rate}×</button>`
+    ))
+    return html`<video controls playsinline preload="none" aria-label="${item.title}" poster="${thumbnailUrl}"
+src="${originalUrl}"></video><div class="speeds" role="group" aria-label="Speed" hidden>${buttons}</div>`
+  }
+  return html`<a href="${originalUrl}"><img loading="lazy" alt="${item.title}" src="${thumbnailUrl}"></a>`
+}
+
+// Returns pages, each a list of { section, markup }. A visit is never split.
+function paginateSections (report, sharePath) {
+  const pages = []
+  let pageByteSize = Infinity
+  for (const section of report.sections) {
+    const markup = renderVisitSection(section, { renderPreview: (item) => renderPreview(item, sharePath) })
+    const byteSize = Buffer.byteLength(String(markup))
+    if (pageByteSize + byteSize > MAX_SECTIONS_BYTE_SIZE) {
+      pages.push([])
+      pageByteSize = 0
+    }
+    pages.at(-1).push({ section, markup })
+    pageByteSize += byteSize
+  }
+  return pages
+}
+
+function getPagePath (sharePath, pageIndex) {
+  return pageIndex === 0 ? sharePath : `${sharePath}?page=${pageIndex + 1}`
+}
+
+function renderPageLinks (pages, pageIndex, sharePath) {
+  const renderLink = (text, path) => html`<a class="button" href="${path}">${text}</a>`
+  const label = renderLabel(`Page ${pageIndex + 1} of ${pages.length}`, formatCount(pages[pageIndex].length, 'visit'))
+  return html`<div class="pages">${label}<p class="actions">
+${pageIndex > 0 && renderLink('Earlier', getPagePath(sharePath, pageIndex - 1))}
+${pageIndex < pages.length - 1 && renderLink('Later', getPagePath(sharePath, pageIndex + 1))}
+${renderLink('Show all', `${sharePath}?page=all`)}</p></div>`
+}
+
+function renderFileCheck (sharePath) {
+  return html`<section class="check" data-index-url="${sharePath}/files" hidden><h2>${renderLabel('Have a copy?')}</h2>
+<p>Check that a photo, video or voice note is the one recorded here. The file stays on your device.</p>
+<div class="actions"><label class="button">Check a file<input type="file"></label>
+<button class="button print">Print</button></div><div class="result" role="status"></div></section>`
+}
+
+// requestedPage is the `page` query parameter: a number from 1, 'all' or undefined.
+export function buildReportPage ({ report, facts, sharePath, requestedPage }) {
+  const splitPages = paginateSections(report, sharePath)
+  const pages = requestedPage === 'all' ? [splitPages.flat()] : splitPages
+  const pageIndex = pages[requestedPage - 1] ? requestedPage - 1 : 0
+  const pageLinks = pages.length > 1 && renderPageLinks(pages, pageIndex, sharePath)
+  return {
+    title: report.title,
+    hasScript: true,
+    body: html`${renderReportHeading(report, facts)}${pageLinks}${pages[pageIndex].map(({ markup }) => markup)}
+${pageLinks}${renderFileCheck(sharePath)}${renderEvidenceNote()}`
+  }
+}
+
+// Every file of the share, on whichever page, for "Check a file".
+export function buildFileIndex (report, sharePath) {
+  return paginateSections(report, sharePath).flatMap((page, pageIndex) => (
+    page.flatMap(({ section }) => section.mediaItems.map((item) => ({
+      sha256: item.sha256,
+      title: `${item.title}, ${section.date}`,
+      url: `${getPagePath(sharePath, pageIndex)}#m-${item.id}`
+    })))
+  ))
+}
