@@ -1,0 +1,10 @@
+const DEFAULT_PAGE_SIZE = 400
+
+// Yields a query's snapshots one page at a time. The caller may change or delete each page's documents.
+export async function * readPages (query, pageSize = DEFAULT_PAGE_SIZE) {
+  let page = (await query.limit(pageSize).get()).docs
+  while (page.length > 0) {
+    yield page
+    page = page.length < pageSize ? [] : (await query.startAfter(page.at(-1)).limit(pageSize).get()).docs
+  }
+}
