@@ -1,0 +1,57 @@
+import Check from 'lucide-react-native/icons/check'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Info from 'lucide-react-native/icons/info'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import X from 'lucide-react-native/icons/x'
+import { StyleSheet, View } from 'react-native'
+
+import { MIN_TOUCH_SIZE, PAGE_PADDING, SPACING } from '#styles/spacing.js'
+import { useTheme } from '#styles/theme.js'
+
+import { Icon } from './icon.js'
+import { IconButton } from './icon-button.js'
+import { Text } from './text.js'
+import { Touchable } from './touchable.js'
+
+const TONES = {
+  warning: { color: 'warning', background: 'warningMuted', defaultIcon: TriangleAlert },
+  error: { color: 'error', background: 'accentMuted', defaultIcon: CircleAlert },
+  info: { color: 'textSecondary', background: 'surfaceMuted', defaultIcon: Info },
+  success: { color: 'success', background: 'surfaceMuted', defaultIcon: Check }
+}
+
+// Full width under a header, or with isInset a block inside a padded page.
+export function Banner ({ tone = 'warning', icon, actionLabel, onAction, onDismiss, isInset, style, children }) {
+  const { colors } = useTheme()
+  const { color, background, defaultIcon } = TONES[tone]
+
+  return (
+    <View style={[styles.banner, isInset && styles.inset, { backgroundColor: colors[background] }, style]}>
+      <View style={styles.content}>
+        <View accessible role={tone === 'error' ? 'alert' : 'status'} aria-live='polite' style={styles.message}>
+          <Icon icon={icon ?? defaultIcon} size={20} color={color} />
+          <Text variant='detail' color={color} style={styles.text}>{children}</Text>
+        </View>
+        {Boolean(actionLabel) && (
+          <Touchable isFilled onPress={() => onAction()} style={styles.action}>
+            <Text variant='monoStrong' color={color} style={styles.actionLabel}>{actionLabel}</Text>
+          </Touchable>
+        )}
+      </View>
+      {onDismiss && (
+        <IconButton icon={X} size={20} color={color} label='Dismiss' onPress={onDismiss} style={styles.dismiss} />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', paddingHorizontal: PAGE_PADDING },
+  inset: { paddingHorizontal: SPACING.md },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: SPACING.md },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, flexDirection: 'row', gap: 10, paddingVertical: SPACING.md },
+  text: { flex: 1 },
+  action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+  dismiss: { marginRight: -SPACING.md }
+})

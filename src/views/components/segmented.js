@@ -1,0 +1,59 @@
+import { View } from 'react-native'
+
+import { MIN_TOUCH_SIZE, SPACING } from '#styles/spacing.js'
+import { createThemedStyles } from '#styles/theme.js'
+import { MAX_COMPACT_FONT_SCALE } from '#styles/typography.js'
+
+import { Text } from './text.js'
+import { Touchable } from './touchable.js'
+
+// options is [{ value, label, 'aria-label'? }]. Segments are equal unless a label needs more room.
+export function Segmented ({ label, options, value, onChange, isDisabled, style }) {
+  const styles = useStyles()
+
+  return (
+    <View role='radiogroup' aria-label={label} style={[styles.group, style]}>
+      {options.map((option, index) => {
+        const isSelected = option.value === value
+        const flexGrow = Math.max(option.label.length + 2, 8)
+        return (
+          <Touchable
+            key={String(option.value)}
+            role='radio'
+            aria-label={option['aria-label']}
+            aria-checked={isSelected}
+            isFilled={isSelected}
+            isDisabled={isDisabled}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, { flexGrow }, index > 0 && styles.joined, isSelected && styles.selected]}
+          >
+            <Text
+              variant={isSelected ? 'monoStrong' : 'mono'}
+              color={isSelected ? 'background' : 'text'}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.label}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  group: { flexDirection: 'row' },
+  segment: {
+    flexBasis: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    paddingVertical: SPACING.xs,
+    borderWidth: 1,
+    borderColor: colors.border
+  },
+  joined: { borderLeftWidth: 0 },
+  selected: { backgroundColor: colors.text, borderColor: colors.text },
+  label: { textAlign: 'center' }
+}))

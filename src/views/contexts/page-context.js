@@ -1,0 +1,4 @@
+import { createContext } from 'react'
+
+// { isTopPage, goBack, leaveGuardRef } of the enclosing page. The default serves screens outside the navigator.
+export const PageContext = createContext({ isTopPage: true })
