@@ -1,6 +1,7 @@
 // Browser stand-ins with the shape of createNativeServices(), driven by the preview's developer controls.
 
 import { appState } from '#services/native/app-state.js'
+import { createClock } from '#services/native/clock.js'
 import { openDatabase } from '#services/native/database.js'
 import { device } from '#services/native/device.js'
 import { generateId } from '#services/native/generate-id.js'
@@ -23,7 +24,7 @@ export async function createBrowserServices ({ controls }) {
   const { shareLink, shareFile, openLink, openSettings } = createSystemUi(dependencies)
 
   return {
-    clock: createClock(controls),
+    clock: createClock(() => Date.now() + controls.get().clockOffsetMs),
     generateId,
     network: createNetwork(controls),
     appState,
@@ -44,11 +45,6 @@ export async function createBrowserServices ({ controls }) {
     pdf: createPdf(dependencies),
     zip: createZip(dependencies)
   }
-}
-
-function createClock (controls) {
-  const now = () => Date.now() + controls.get().clockOffsetMs
-  return { now, getUtcOffsetMinutes: () => 0 - new Date(now()).getTimezoneOffset() }
 }
 
 function createNetwork (controls) {

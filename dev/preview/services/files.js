@@ -58,6 +58,7 @@ export function createFiles ({ controls, fileCache }) {
     copy,
     remove,
     list,
+    readText: async (uri) => (await readBlob(uri)).text(),
     readBase64,
     readBytes: async (uri, range) => new Uint8Array(await (await readRange(uri, range)).arrayBuffer()),
     writeText: (uri, text) => writeBlob(uri, new Blob([text])),
