@@ -1,0 +1,51 @@
+// A session is one user's open local database, with the services and the store that work on it.
+
+import { getMediaDirectoryPath } from '#shared/media-files.js'
+
+import { loadStartupRecords } from '../records/load-records.js'
+import { groupsChanged } from '../records/slice.js'
+import { ACCOUNT_KEY } from '../storage/group-keys.js'
+import { getDatabaseName, openLocalDatabase } from '../storage/local-database.js'
+import { fetchUser } from '../sync/sync-account.js'
+import { selectAccount } from './selectors.js'
+
+// A first sign-in reads the profile, which says whether to ask for a name. If that fails, the first sync fills it in.
+async function storeProfile (session) {
+  const blankUser = { id: session.userId, email: null, displayName: null, teamId: null }
+  const user = await fetchUser(session).catch(() => null) ?? blankUser
+  await session.database.transact((transaction) => transaction.set(ACCOUNT_KEY, 'user', user))
+}
+
+export async function openSession ({ services, store, userId, deviceId }) {
+  const { dispatch, getState } = store
+  const { clock, generateId } = services
+  const database = await openLocalDatabase({
+    database: services.openDatabase(getDatabaseName(userId)),
+    clock,
+    onCommit: (changes, { isUserChange }) => dispatch(groupsChanged({ groups: [...changes], isUserChange }))
+  })
+
+  function getAuthor () {
+    const authorName = selectAccount(getState())?.user?.displayName ?? ''
+    return { userId, deviceId, authorName, generateId, now: clock.now() }
+  }
+
+  const session = { ...services, dispatch, getState, database, userId, deviceId, getAuthor }
+  await loadStartupRecords(session)
+  if (selectAccount(getState()).user === undefined) await storeProfile(session)
+  return session
+}
+
+// Any queue entry counts, even the paused upload of deleted media: restoring that media needs its file.
+function hasUnsentWork (state) {
+  const hasQueueEntries = Object.values(state.records.queue).some((shard) => Object.keys(shard).length > 0)
+  const { unsentDisplayName, needsRepair } = selectAccount(state)
+  return hasQueueEntries || Boolean(unsentDisplayName || needsRepair)
+}
+
+export async function closeSession ({ database, files, getState, userId }, { isAccountDeleted }) {
+  await database.close()
+  if (!isAccountDeleted && hasUnsentWork(getState())) return
+  await files.remove(files.getUri(getMediaDirectoryPath(userId)))
+  await database.clear()
+}

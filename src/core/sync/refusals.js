@@ -1,0 +1,23 @@
+// A refusal is a failure that waiting for signal will not cure. The entry shows as failed, and is still retried.
+
+import { updateQueueEntry } from './queue-entry.js'
+
+export const REFUSAL_MESSAGES = {
+  'permission-denied': 'You no longer have access to this. It is safe on this phone.',
+  purged: 'This was deleted for good on another phone. Your copy is safe on this one.',
+  unreadable: 'This record couldn’t be read from this phone’s storage.',
+  'data-loss': 'The file on this phone has changed since it was captured.',
+  'missing-file': 'The file is no longer on this phone.'
+}
+
+export function createRefusal (code, entry) {
+  return Object.assign(new Error(`Queue entry refused: id=${entry.id}, code=${code}`), { code })
+}
+
+// Marks the entry as failed if `error` is a refusal.
+export async function recordRefusal ({ database }, entry, error) {
+  if (!(error.code in REFUSAL_MESSAGES) || entry.refusal === error.code) return
+  await database.transact((transaction) => (
+    updateQueueEntry(transaction, entry, (storedEntry) => ({ ...storedEntry, refusal: error.code }))
+  ))
+}
