@@ -55,10 +55,11 @@ async function readEditableRecord (transaction, collection, record, userId) {
 }
 
 // `record` only identifies the target: changes apply to the stored copy, which may be newer than the caller's.
+// `changes` is an object, or a function from the stored copy to one.
 export async function applyEdit (transaction, { collection, record, changes, isTyping = false }, author) {
   const { userId, deviceId, now } = author
-  const values = validateChanges(collection, changes)
   const previous = await readEditableRecord(transaction, collection, record, userId)
+  const values = validateChanges(collection, typeof changes === 'function' ? changes(previous) : changes)
   const changedFields = Object.keys(values).filter((field) => !isEqual(values[field], previous[field]))
   if (changedFields.length === 0) return previous
 
