@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux'
 
 import { useToast } from './use-toast.js'
 
-const SAVE_FAILURE_MESSAGE = 'That wasn’t saved. Check that the phone has free space, then try again.'
+export const SAVE_FAILURE_MESSAGE = 'That wasn’t saved. Check that the phone has free space, then try again.'
 
 // Returns runCommand(thunk, { failureMessage }), which resolves to { isDone, result } and shows a failure as a toast.
 export function useCommand () {

@@ -14,7 +14,10 @@ import { useRefreshControl } from '#views/hooks/use-refresh-control.js'
 // Leaves room under a focused field for its error.
 const FIELD_CLEARANCE = 56
 
-export function Screen ({ header, banner, footer, tabBar, isScrollable = true, onRefresh, contentStyle, children }) {
+export function Screen ({
+  header, banner, footer, tabBar, isScrollable = true, onRefresh, fieldClearance = FIELD_CLEARANCE, contentStyle,
+  children
+}) {
   const styles = useStyles()
   const { isDark } = useTheme()
   const insets = useSafeAreaInsets()
@@ -42,7 +45,7 @@ export function Screen ({ header, banner, footer, tabBar, isScrollable = true, o
         {isScrollable && (
           <KeyboardAwareScrollView
             enabled={isTopPage}
-            bottomOffset={coveredHeight + FIELD_CLEARANCE}
+            bottomOffset={coveredHeight + fieldClearance}
             keyboardShouldPersistTaps='handled'
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, contentStyle]}

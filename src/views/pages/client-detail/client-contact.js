@@ -1,0 +1,51 @@
+import Mail from 'lucide-react-native/icons/mail'
+import MessageSquare from 'lucide-react-native/icons/message-square'
+import Phone from 'lucide-react-native/icons/phone'
+import { StyleSheet, View } from 'react-native'
+
+import { SPACING } from '#styles/spacing.js'
+import { SectionLabel } from '#views/components/section-label.js'
+import { Text } from '#views/components/text.js'
+import { TileButton } from '#views/components/tile-button.js'
+import { useOpenLink } from '#views/hooks/use-open-link.js'
+
+// Keeps the digits and a leading plus sign. The '(0)' of '+44 (0)7700 900123' is not dialled.
+function getDialString (phone) {
+  return phone.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/(?!^\+)\D/g, '')
+}
+
+export function ClientContact ({ client: { phone, email, notes } }) {
+  const openLink = useOpenLink()
+  const dialString = getDialString(phone ?? '')
+
+  return (
+    <>
+      {Boolean(phone || email) && (
+        <>
+          <SectionLabel label='Contact' />
+          {Boolean(phone) && <Text selectable>{phone}</Text>}
+          {Boolean(email) && <Text selectable>{email}</Text>}
+          <View style={styles.actions}>
+            {Boolean(dialString) && (
+              <>
+                <TileButton icon={Phone} label='Call' onPress={() => openLink(`tel:${dialString}`)} />
+                <TileButton icon={MessageSquare} label='Text' onPress={() => openLink(`sms:${dialString}`)} />
+              </>
+            )}
+            {Boolean(email) && <TileButton icon={Mail} label='Email' onPress={() => openLink(`mailto:${email}`)} />}
+          </View>
+        </>
+      )}
+      {Boolean(notes) && (
+        <>
+          <SectionLabel label='Notes' />
+          <Text selectable>{notes}</Text>
+        </>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.md, marginBottom: SPACING.xs }
+})
