@@ -5,7 +5,7 @@ const DESCENDANTS = {
   clients: [['auditEntries', 'recordId']],
   horses: [
     ['auditEntries', 'recordId'], ['auditEntries', 'horseId'], ['transcripts', 'horseId'], ['media', 'horseId'],
-    ['visits', 'horseId']
+    ['visits', 'horseId'], ['shares', 'horseId']
   ],
   visits: [['auditEntries', 'visitId'], ['transcripts', 'visitId'], ['media', 'visitId']],
   // A transcript has its media's id, so recordId matches the audit entries of both.

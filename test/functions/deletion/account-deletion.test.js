@@ -30,7 +30,8 @@ async function deleteAccount (user) {
 
 // The paths of the documents, and the keys of the files, that hold the user's id, address or name.
 async function listTraces (user) {
-  const isTrace = (entry) => [user.id, user.email, user.displayName].some((text) => JSON.stringify(entry).includes(text))
+  const identifiers = [user.id, user.email, user.displayName]
+  const isTrace = (entry) => identifiers.some((text) => JSON.stringify(entry).includes(text))
   const paths = Object.entries(await readAllDocuments(backend)).filter(isTrace).map(([path]) => path)
   return [...paths, ...(await listFileKeys(backend)).filter(isTrace)]
 }

@@ -57,6 +57,16 @@ describe('what a purge takes', () => {
     expect(await listStoredCollections()).toEqual(['clients'])
   })
 
+  test('a horse takes the share links that name it', async () => {
+    const share = { id: 'share', ownerId: owner.id, horseId: horse.id, horseName: 'Biscuit', syncedAt: Timestamp.now() }
+    await backend.writeDocument('shares', share)
+    await deleteRecord('horses', horse)
+
+    await purgeAfterDays(30)
+
+    expect(await backend.readDocument('shares', 'share')).not.toHaveProperty('horseName')
+  })
+
   test('a visit leaves the horse’s other visits and their files', async () => {
     const kept = await writeVisit(backend, owner, horse.id)
     await deleteRecord('visits', visit)

@@ -1,0 +1,61 @@
+import { useState } from 'react'
+import { useSelector } from 'react-redux'
+
+import { selectUser } from '#core/auth/selectors.js'
+import { selectIsOnline, selectTeam } from '#core/sync/selectors.js'
+import { setHorseSharing } from '#core/teams/commands.js'
+import { Switch } from '#views/components/switch.js'
+import { useConfirm } from '#views/hooks/use-confirm.js'
+
+import { useTeamCommand } from './use-team-command.js'
+
+function describeSharing ({ isShared, isPending, isOnline }) {
+  if (isPending) return isShared ? 'Sharing…' : 'Stopping…'
+  const state = isShared ? 'On: teammates see the whole history and notes' : 'Off: only you see this horse'
+  return isOnline ? state : `${state}. Changing this needs signal.`
+}
+
+// Renders only for the horse's owner, and only while they are in a team.
+export function TeamSharingSwitch ({ horse, style }) {
+  const confirm = useConfirm()
+  const runTeamCommand = useTeamCommand()
+  const user = useSelector(selectUser)
+  const team = useSelector(selectTeam)
+  const isOnline = useSelector(selectIsOnline)
+  const [pendingValue, setPendingValue] = useState(null)
+
+  if (!team || horse.ownerId !== user.id) return null
+
+  const isPending = pendingValue !== null
+  const isShared = pendingValue ?? horse.sharedWithTeam
+
+  function confirmSharing () {
+    return confirm({
+      title: `Share ${horse.name}?`,
+      message: `Everyone in ${team.name} will see this horse’s whole history and notes, and can add their own ` +
+        'visits. Of the client, they see only the name and yard.',
+      confirmLabel: 'Share horse'
+    })
+  }
+
+  async function changeSharing (shouldShare) {
+    if (shouldShare && !await confirmSharing()) return
+    setPendingValue(shouldShare)
+    await runTeamCommand(
+      setHorseSharing({ changes: [{ horse, isShared: shouldShare }] }),
+      shouldShare ? `${horse.name} is shared with your team` : `${horse.name} is no longer shared`
+    )
+    setPendingValue(null)
+  }
+
+  return (
+    <Switch
+      label='Share with team'
+      description={describeSharing({ isShared, isPending, isOnline })}
+      value={isShared}
+      isDisabled={isPending || !isOnline}
+      onChange={changeSharing}
+      style={style}
+    />
+  )
+}

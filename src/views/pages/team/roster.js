@@ -1,0 +1,38 @@
+import { useSelector } from 'react-redux'
+
+import { selectRoster } from '#core/teams/selectors.js'
+import { SectionLabel } from '#views/components/section-label.js'
+import { SkeletonRows } from '#views/components/skeleton-rows.js'
+import { Text } from '#views/components/text.js'
+
+import { MemberRow } from './member-row.js'
+import { SentInvitationRow } from './sent-invitation-row.js'
+
+export function Roster ({ isLoading }) {
+  const roster = useSelector(selectRoster)
+
+  if (!roster) {
+    return (
+      <>
+        <SectionLabel label='Farriers' />
+        {isLoading
+          ? <SkeletonRows rowCount={2} />
+          : <Text color='textSecondary'>This list needs signal. Shared horses work without it.</Text>}
+      </>
+    )
+  }
+
+  const { members, invitations } = roster
+  return (
+    <>
+      <SectionLabel label='Farriers' detail={members.length} />
+      {members.map((member, index) => (
+        <MemberRow key={member.userId} member={member} hasDivider={index < members.length - 1} />
+      ))}
+      {invitations.length > 0 && <SectionLabel label='Invited' detail={invitations.length} />}
+      {invitations.map((invitation, index) => (
+        <SentInvitationRow key={invitation.id} invitation={invitation} hasDivider={index < invitations.length - 1} />
+      ))}
+    </>
+  )
+}

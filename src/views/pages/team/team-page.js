@@ -1,0 +1,88 @@
+import Users from 'lucide-react-native/icons/users'
+import { StyleSheet } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectIsOnline, selectTeam } from '#core/sync/selectors.js'
+import { selectIsTeamOwner, selectReceivedInvitations } from '#core/teams/selectors.js'
+import { SPACING } from '#styles/spacing.js'
+import { Banner } from '#views/components/banner.js'
+import { EmptyState } from '#views/components/empty-state.js'
+import { OfflineBanner } from '#views/components/offline-banner.js'
+import { SectionLabel } from '#views/components/section-label.js'
+import { Text } from '#views/components/text.js'
+import { PageLayout } from '#views/layouts/page-layout.js'
+
+import { CreateTeamButton } from './create-team-button.js'
+import { InviteButton } from './invite-button.js'
+import { LeaveTeamButton } from './leave-team-button.js'
+import { ReceivedInvitations } from './received-invitations.js'
+import { Roster } from './roster.js'
+import { SharingSummary } from './sharing-summary.js'
+import { useTeamDirectory } from './use-team-directory.js'
+
+export function TeamPage () {
+  const team = useSelector(selectTeam)
+  const isOwner = useSelector(selectIsTeamOwner)
+  const isOnline = useSelector(selectIsOnline)
+  const hasInvitations = useSelector(selectReceivedInvitations).length > 0
+  const { hasFailed, reload } = useTeamDirectory()
+
+  const banner = (
+    <>
+      <OfflineBanner>No signal. Team changes need a connection.</OfflineBanner>
+      {hasFailed && (
+        <Banner tone='error' actionLabel='Try again' onAction={reload}>
+          {team ? 'The team couldn’t be loaded.' : 'Invitations couldn’t be checked.'} Your records are safe.
+        </Banner>
+      )}
+    </>
+  )
+
+  if (team) {
+    return (
+      <PageLayout
+        title='Team'
+        subtitle={team.name}
+        banner={banner}
+        footer={isOwner && <InviteButton />}
+        onRefresh={reload}
+      >
+        <SharingSummary />
+        <Roster isLoading={isOnline && !hasFailed} />
+        <ReceivedInvitations />
+        <LeaveTeamButton style={styles.leave} />
+      </PageLayout>
+    )
+  }
+
+  if (hasInvitations) {
+    return (
+      <PageLayout title='Team' banner={banner} onRefresh={reload}>
+        <ReceivedInvitations />
+        <SectionLabel label='Or start your own' />
+        <Text color='textSecondary'>You can be in one team at a time.</Text>
+        <CreateTeamButton variant='secondary' style={styles.create} />
+      </PageLayout>
+    )
+  }
+
+  return (
+    <PageLayout title='Team' banner={banner} isScrollable={false}>
+      <EmptyState
+        icon={Users}
+        title='Work as a team'
+        message='Share chosen horses with an apprentice or partner. They see the history and add their own visits.'
+      >
+        <CreateTeamButton style={styles.create} />
+        <Text variant='detail' color='textSecondary'>
+          Joining someone else’s team? Their invitation will appear here.
+        </Text>
+      </EmptyState>
+    </PageLayout>
+  )
+}
+
+const styles = StyleSheet.create({
+  create: { marginTop: SPACING.md },
+  leave: { marginTop: SPACING.xl }
+})
