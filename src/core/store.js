@@ -3,12 +3,12 @@
 //   getSession()            the signed-in user's local database
 //   waitForState(predicate) resolves once predicate(state) is true
 
-import { combineReducers, configureStore } from '@reduxjs/toolkit'
+import { combineReducers, configureStore, isAnyOf } from '@reduxjs/toolkit'
 import createSagaMiddleware from 'redux-saga'
 import { all, call } from 'redux-saga/effects'
 
 import { runAuth } from './auth/sagas.js'
-import { authReducer, sessionEnded } from './auth/slice.js'
+import { authReducer, sessionEnded, startupFailed } from './auth/slice.js'
 import { createUserError } from './errors.js'
 import { capturesReducer } from './media/slice.js'
 import { preferencesReducer } from './preferences/slice.js'
@@ -18,8 +18,10 @@ import { watchDevice } from './sync/sagas.js'
 import { syncReducer } from './sync/slice.js'
 import { teamsReducer } from './teams/slice.js'
 
+const isSessionEnd = isAnyOf(sessionEnded, startupFailed)
+
 function resetOnSignOut (reducer) {
-  return (state, action) => reducer(sessionEnded.match(action) ? undefined : state, action)
+  return (state, action) => reducer(isSessionEnd(action) ? undefined : state, action)
 }
 
 const rootReducer = combineReducers({

@@ -25,6 +25,7 @@ export function createMemoryFiles ({ documentsUri = 'file:///documents', remoteC
     getSize: async (uri) => read(uri).length,
     getFreeSpace: async () => files.freeSpace,
     hash: async (uri) => hashBytes(read(uri)),
+    readText: async (uri) => read(uri).toString(),
     readBase64: async (uri) => read(uri).toString('base64'),
     readBytes: async (uri, range) => new Uint8Array(readRange(uri, range)),
     async writeText (uri, text) { contents.set(uri, Buffer.from(text)) },

@@ -1,5 +1,6 @@
 // Firestore and the media bucket in memory. Any number of devices can connect to one server, each as a user.
 
+import { createUserError } from '#core/errors.js'
 import { getMediaKey } from '#shared/media-files.js'
 
 import { hashBytes } from './memory-files.js'
@@ -8,9 +9,7 @@ import { buildTranscript } from './record-builders.js'
 
 const UNSYNCED_COLLECTIONS = new Set(['users', 'teams', 'deletionRequests'])
 
-export const createCodedError = (code, message = `Request failed: code=${code}`) => (
-  Object.assign(new Error(message), { code })
-)
+export const createCodedError = (code, message = `Request failed: code=${code}`) => createUserError(code, message)
 
 const getObjectUrl = (key) => `memory://bucket/${key}`
 const cloneRecord = (record) => JSON.parse(JSON.stringify(record))

@@ -13,8 +13,9 @@ import { buildUser } from './record-builders.js'
 
 const openStores = new Set()
 
-function forEachRecord (records, callback) {
-  return Object.entries(records).flatMap(([collection, list]) => list.map((record) => callback(collection, record)))
+// Returns [collection, record] pairs.
+export function listRecordPairs (records) {
+  return Object.entries(records).flatMap(([collection, list]) => list.map((record) => [collection, record]))
 }
 
 // Writes records into a phone's storage as an earlier sync would have.
@@ -26,9 +27,7 @@ export async function storeRecords ({ openDatabase, clock }, { user, team = null
     await transaction.set(ACCOUNT_KEY, 'user', { id, email, displayName, teamId })
     await transaction.set(ACCOUNT_KEY, 'team', team)
     await transaction.set(ACCOUNT_KEY, 'isRestored', true)
-    for (const [collection, record] of forEachRecord(records, (...pair) => pair)) {
-      await writeRecord(transaction, collection, record)
-    }
+    for (const [collection, record] of listRecordPairs(records)) await writeRecord(transaction, collection, record)
   })
 }
 
@@ -37,7 +36,8 @@ export async function storeRecords ({ openDatabase, clock }, { user, team = null
 export async function createSignedInServices ({ team = null, user: userFields, records = {}, ...options } = {}) {
   const user = buildUser({ teamId: team?.id ?? null, ...userFields })
   const services = createMemoryServices({ userId: user.id, ...options })
-  forEachRecord({ users: [user], teams: team ? [team] : [], ...records }, services.server.putRecord)
+  const serverRecords = { users: [user], teams: team ? [team] : [], ...records }
+  for (const [collection, record] of listRecordPairs(serverRecords)) services.server.putRecord(collection, record)
   await storeRecords(services, { user, team, records })
   return services
 }

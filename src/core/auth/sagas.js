@@ -4,8 +4,9 @@
 import { buffers, eventChannel } from 'redux-saga'
 import { all, call, cancel, fork, put, race, take } from 'redux-saga/effects'
 
+import { recoverCapturesSaga } from '../media/sagas.js'
 import { preferencesChanged } from '../preferences/slice.js'
-import { loadHistory } from '../records/sagas.js'
+import { maintainRecords } from '../records/sagas.js'
 import { runSync } from '../sync/sagas.js'
 import { closeSession, openSession } from './session.js'
 import { accountDeleted, sessionEnded, sessionStarted, startupFailed, startupRetried } from './slice.js'
@@ -13,7 +14,7 @@ import { accountDeleted, sessionEnded, sessionStarted, startupFailed, startupRet
 const STARTUP_FAILED_MESSAGE = 'Clinch couldn’t open the records on this phone. Nothing has been removed.'
 
 function * runBackgroundWork (session) {
-  yield all([call(loadHistory, session), call(runSync, session)])
+  yield all([call(runSync, session), call(maintainRecords, session), call(recoverCapturesSaga)])
 }
 
 function * waitForOtherUser (authChanges, userId) {
@@ -47,8 +48,9 @@ function * runSessions (context) {
     const { deviceId, preferences, userId: storedUserId } = yield call(deviceStorage.read)
     yield put(preferencesChanged(preferences))
     let userId = storedUserId ?? (yield take(authChanges)).userId
-    if (userId !== storedUserId) yield call(deviceStorage.write, 'userId', userId)
     while (true) {
+      // The stored userId only speeds up the next launch, so a full phone can still sign in and out.
+      yield Promise.allSettled([deviceStorage.write('userId', userId)])
       if (userId === null) {
         yield put(sessionEnded())
         userId = (yield call(waitForOtherUser, authChanges, null)).userId
@@ -56,7 +58,6 @@ function * runSessions (context) {
         userId = yield call(runSession, { ...context, authChanges, userId, deviceId })
         if (userId !== null) yield put(sessionEnded())
       }
-      yield call(deviceStorage.write, 'userId', userId)
     }
   } finally {
     authChanges.close()

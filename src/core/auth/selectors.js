@@ -2,7 +2,7 @@ export const selectAuthStatus = (state) => state.auth.status
 export const selectStartupErrorMessage = (state) => state.auth.errorMessage
 export const selectUserId = (state) => state.auth.userId
 
-// The stored rows about the account: { user, team, unsentDisplayName, withheldHorseIds, isRestored, needsRepair }.
+// The stored rows about the account: { user, team, unsentDisplayName, withheldHorseIds, isRestored, damagedKeys }.
 export const selectAccount = (state) => state.records.account.all
 
 // { id, email, displayName, teamId }, or null unless signed in. displayName is null until the user has given one.

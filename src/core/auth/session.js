@@ -39,8 +39,9 @@ export async function openSession ({ services, store, userId, deviceId }) {
 // Any queue entry counts, even the paused upload of deleted media: restoring that media needs its file.
 function hasUnsentWork (state) {
   const hasQueueEntries = Object.values(state.records.queue).some((shard) => Object.keys(shard).length > 0)
-  const { unsentDisplayName, needsRepair } = selectAccount(state)
-  return hasQueueEntries || Boolean(unsentDisplayName || needsRepair)
+  const hasUnsavedCaptures = Object.keys(state.captures).length > 0
+  const { unsentDisplayName, damagedKeys } = selectAccount(state)
+  return hasQueueEntries || hasUnsavedCaptures || Boolean(unsentDisplayName || damagedKeys)
 }
 
 export async function closeSession ({ database, files, getState, userId }, { isAccountDeleted }) {

@@ -1,15 +1,19 @@
-// Loads the visit history after the first screen, in batches that yield to rendering and input.
+// Loads the visit history after the first screen, in batches that yield to rendering and input, and repairs storage
+// whenever a load finds an unreadable value.
 
-import { call, delay, put, select } from 'redux-saga/effects'
+import { call, delay, put, select, take } from 'redux-saga/effects'
 
 import { SECOND_MS } from '#shared/limits.js'
 
+import { selectAccount } from '../auth/selectors.js'
+import { repairStorage } from '../sync/repair-storage.js'
+import { pullRequested } from '../sync/slice.js'
 import { loadHorses, loadShares } from './load-records.js'
 import { selectHorseSummaries } from './selectors.js'
-import { groupsLoaded } from './slice.js'
+import { groupsChanged, groupsLoaded } from './slice.js'
 
 const VISITS_PER_BATCH = 250
-const READ_RETRY_DELAY_MS = 5 * SECOND_MS
+const RETRY_DELAY_MS = 5 * SECOND_MS
 
 // Recently visited horses come first.
 function groupIntoBatches (summaries) {
@@ -26,18 +30,18 @@ function groupIntoBatches (summaries) {
   return batches
 }
 
-function * callUntilSuccess (load, ...parameters) {
+function * callUntilSuccess (operation, ...parameters) {
   while (true) {
     try {
-      return yield call(load, ...parameters)
+      return yield call(operation, ...parameters)
     } catch (error) {
-      console.warn('Loading stored history failed; retrying', error)
-      yield delay(READ_RETRY_DELAY_MS)
+      console.warn(`Storage operation failed, retrying: name=${operation.name}`, error)
+      yield delay(RETRY_DELAY_MS)
     }
   }
 }
 
-export function * loadHistory (session) {
+function * loadHistory (session) {
   yield call(callUntilSuccess, loadShares, session)
   const summaries = yield select(selectHorseSummaries)
   for (const horseIds of groupIntoBatches(Object.values(summaries))) {
@@ -45,4 +49,23 @@ export function * loadHistory (session) {
     yield call(callUntilSuccess, loadHorses, session, horseIds)
   }
   yield put(groupsLoaded({ isHistoryLoaded: true }))
+}
+
+function * repairDamage (session) {
+  while (true) {
+    const { damagedKeys } = yield select(selectAccount)
+    if (damagedKeys === undefined) return
+    yield call(callUntilSuccess, repairStorage, session, damagedKeys)
+    yield put(pullRequested())
+  }
+}
+
+// Damaged summaries are rebuilt first, because history loading follows them.
+export function * maintainRecords (session) {
+  yield call(repairDamage, session)
+  yield call(loadHistory, session)
+  while (true) {
+    yield call(repairDamage, session)
+    yield take(groupsChanged)
+  }
 }

@@ -15,7 +15,8 @@ export function createTransaction ({ storedValues, clock }) {
   const groups = new Map()
   // Group key → { [id]: row, or null when removed }.
   const changes = new Map()
-  const unreadableValues = {}
+  // Group key → the text that could not be parsed.
+  const unreadableValues = new Map()
 
   // Reads the groups that the transaction does not hold yet, in as few calls as possible.
   async function prefetch (keys) {
@@ -27,7 +28,7 @@ export function createTransaction ({ storedValues, clock }) {
       const group = text === null ? {} : parseGroup(text)
       groups.set(key, group ?? {})
       if (group === null) {
-        unreadableValues[`unreadable/${clock.now()}/${key}`] = text
+        unreadableValues.set(key, text)
         changes.set(key, {})
       }
     }
@@ -57,13 +58,17 @@ export function createTransaction ({ storedValues, clock }) {
     changes.get(key)[id] = row
   }
 
-  // An unreadable value is kept under another key. Without cursors, the next pull fetches every record again.
+  // Without cursors, the next pull fetches every record again. repair-storage.js rebuilds the rest from damagedKeys.
+  async function markDamage () {
+    for (const id of Object.keys(await getGroup(CURSORS_KEY))) await set(CURSORS_KEY, id, null)
+    const damagedKeys = await get(ACCOUNT_KEY, 'damagedKeys') ?? []
+    await set(ACCOUNT_KEY, 'damagedKeys', [...damagedKeys, ...unreadableValues.keys()])
+  }
+
   async function serializeChanges () {
-    if (Object.keys(unreadableValues).length > 0) {
-      for (const id of Object.keys(await getGroup(CURSORS_KEY))) await set(CURSORS_KEY, id, null)
-      await set(ACCOUNT_KEY, 'needsRepair', true)
-    }
-    const values = { ...unreadableValues }
+    if (unreadableValues.size > 0) await markDamage()
+    const values = {}
+    for (const [key, text] of unreadableValues) values[`unreadable/${clock.now()}/${key}`] = text
     for (const key of changes.keys()) values[key] = JSON.stringify(groups.get(key))
     return values
   }

@@ -3,7 +3,7 @@
 
 import { getMediaPath, listMediaVariants } from '#shared/media-files.js'
 
-import { findVisit, getSummaryKey, readHorseVisits, readRecord, removeRecord } from '../records/stored-records.js'
+import { findVisit, readHorseVisits, readRecord, removeRecord } from '../records/stored-records.js'
 import { getAuditEntriesKey, getMediaGroupKey, getTranscriptsKey, listShardKeys } from '../storage/group-keys.js'
 import { getQueueEntryId, getQueueKey, hasEditingPeriods, isPending } from './queue-entry.js'
 
@@ -65,11 +65,8 @@ export async function createRecordRemover (transaction, { files, userId }) {
 
   // The user keeps read access to their own visits. They stay stored, and hidden while the horse is missing.
   async function removeUnsharedHorse (horseId) {
-    const horse = await readRecord(transaction, 'horses', { id: horseId })
-    const hasSummary = await transaction.get(getSummaryKey(horseId), horseId) !== undefined
-    if (horse?.ownerId === userId || (horse === undefined && !hasSummary)) return
     const isForeign = (record) => record.ownerId !== userId && record.horseOwnerId !== userId
-    await removeTree('horses', horse ?? { id: horseId }, isForeign)
+    await removeTree('horses', { id: horseId }, isForeign)
   }
 
   return { removePurged, removeUnsharedHorse }

@@ -4,6 +4,7 @@ import isEqual from 'fast-deep-equal'
 
 import { selectAccount } from '../auth/selectors.js'
 import { COLLECTIONS } from '../records/collections.js'
+import { selectStoredHorseById } from '../records/selectors.js'
 import { ACCOUNT_KEY, CURSORS_KEY } from '../storage/group-keys.js'
 import { createRecordRemover } from './remove-records.js'
 import { withTimeout } from './timeout.js'
@@ -21,22 +22,28 @@ async function fetchTeam ({ remoteDatabase }, teamId) {
   return team ? { id: teamId, name: team.name, ownerId: team.ownerId, sharedHorseIds: team.sharedHorseIds } : null
 }
 
+// withheldHorseIds are other farriers' horses whose records this phone dropped, or declined to store.
 async function storeTeam (transaction, session, team) {
   const { team: previousTeam = null, withheldHorseIds = [] } = await transaction.getGroup(ACCOUNT_KEY)
-  if (isEqual(team, previousTeam)) return
   const sharedHorseIds = new Set(team?.sharedHorseIds)
-  const unsharedIds = previousTeam?.sharedHorseIds.filter((horseId) => !sharedHorseIds.has(horseId)) ?? []
-  if (unsharedIds.length > 0) {
+  const isUnshared = (horseId) => !sharedHorseIds.has(horseId)
+  const unsharedIds = previousTeam?.sharedHorseIds.filter(isUnshared) ?? []
+  // Unsent work kept these on the phone at an earlier sync.
+  const retainedIds = withheldHorseIds.filter((id) => isUnshared(id) && selectStoredHorseById(session.getState(), id))
+  const removedIds = [...unsharedIds, ...retainedIds]
+    .filter((id) => selectStoredHorseById(session.getState(), id)?.ownerId !== session.userId)
+  if (removedIds.length > 0) {
     const { removeUnsharedHorse } = await createRecordRemover(transaction, session)
-    for (const horseId of unsharedIds) await removeUnsharedHorse(horseId)
+    for (const horseId of removedIds) await removeUnsharedHorse(horseId)
   }
+  if (isEqual(team, previousTeam)) return
 
-  // The cursors may have passed records that this phone dropped or did not store.
-  if (team?.id !== previousTeam?.id || withheldHorseIds.some((horseId) => sharedHorseIds.has(horseId))) {
+  // The cursors have passed the records of a withheld horse.
+  if (team?.id !== previousTeam?.id || !withheldHorseIds.every(isUnshared)) {
     for (const name of Object.keys(COLLECTIONS)) await transaction.set(CURSORS_KEY, getCursorId(name, 'team'), null)
   }
-  const stillWithheldIds = [...withheldHorseIds, ...unsharedIds].filter((horseId) => !sharedHorseIds.has(horseId))
-  await transaction.set(ACCOUNT_KEY, 'withheldHorseIds', [...new Set(stillWithheldIds)])
+  const nextWithheldIds = new Set([...withheldHorseIds.filter(isUnshared), ...removedIds])
+  await transaction.set(ACCOUNT_KEY, 'withheldHorseIds', [...nextWithheldIds])
   await transaction.set(ACCOUNT_KEY, 'team', team)
 }
 

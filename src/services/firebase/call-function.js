@@ -2,6 +2,7 @@
 
 import { httpsCallable } from 'firebase/functions'
 
+import { createUserError } from '#core/errors.js'
 import { SECOND_MS } from '#shared/limits.js'
 
 const DEFAULT_TIMEOUT_MS = 30 * SECOND_MS
@@ -10,8 +11,7 @@ const DEFAULT_TIMEOUT_MS = 30 * SECOND_MS
 const TRANSPORT_CODES = new Set(['internal', 'unknown', 'deadline-exceeded', 'cancelled'])
 
 export function toUnavailableError (cause) {
-  const error = new Error('Clinch couldn’t be reached. Check your signal and try again.', { cause })
-  return Object.assign(error, { code: 'unavailable' })
+  return createUserError('unavailable', 'Clinch couldn’t be reached. Check your signal and try again.', cause)
 }
 
 function toCallError (cause) {
@@ -19,7 +19,7 @@ function toCallError (cause) {
   // The SDK uses the code as the message when the response has none, and may append the HTTP status.
   const message = cause.message.replace(/ \[\d+\]$/, '')
   if (TRANSPORT_CODES.has(code) || message === code) return toUnavailableError(cause)
-  return Object.assign(new Error(message, { cause }), { code, details: cause.details })
+  return Object.assign(createUserError(code, message, cause), { details: cause.details })
 }
 
 export function createCallFunction ({ functions }) {
