@@ -1,0 +1,22 @@
+// Hands the phone's services to the app, and registers it under the name that the native projects launch.
+
+import { AppRegistry } from 'react-native'
+
+import { createFirebaseServices } from '#services/firebase/create-firebase-services.js'
+import { createNativeServices } from '#services/native/create-native-services.js'
+
+import appManifest from '../app.json'
+import { App } from './app.js'
+
+// firebaseInstances is the result of initializeFirebase.
+export function registerApp (firebaseInstances) {
+  const nativeServices = createNativeServices()
+  const services = {
+    ...nativeServices,
+    ...createFirebaseServices({ ...firebaseInstances, files: nativeServices.files })
+  }
+
+  AppRegistry.registerComponent(appManifest.name, () => function Root () {
+    return <App services={services} />
+  })
+}
