@@ -1,9 +1,8 @@
 // Turns captured files into media records. The record is written last, so it never names a missing file; until then
 // the capture is listed in the captures slice and staged on disk.
 
-import { selectUser } from '#core/auth/selectors.js'
-import { loadHorseVisits, readVisitDetails, saveRecords } from '#core/records/commands.js'
-import { selectStoredVisit } from '#core/records/selectors.js'
+import { selectUserId } from '#core/auth/selectors.js'
+import { createRecord, readVisitDetails } from '#core/records/commands.js'
 import { getVisitStatus } from '#shared/visit-status.js'
 
 import { createCaptureFiles } from './capture-files.js'
@@ -11,7 +10,7 @@ import { REQUIRED_BYTE_SIZES } from './required-space.js'
 import { selectFailedCaptures } from './selectors.js'
 import { captureRemoved, captureSaveFailed, captureSaveStarted } from './slice.js'
 
-const getCaptureFiles = (state, services) => createCaptureFiles(services, selectUser(state).id)
+const getCaptureFiles = (state, services) => createCaptureFiles(services, selectUserId(state))
 
 // captureType is a key of REQUIRED_BYTE_SIZES. Resolves to 0 when there is enough space.
 export const getMissingByteSize = (captureType) => async (dispatch, getState, { files }) => (
@@ -32,16 +31,6 @@ export function buildCapture ({ visit, uri, fields }, { clock, generateId }) {
   }
 }
 
-const createMediaRecord = (fields) => async (dispatch, getState) => {
-  await dispatch(loadHorseVisits(fields.horseId))
-  const visit = selectStoredVisit(getState(), fields.horseId, fields.visitId)
-  const [media] = await dispatch(saveRecords([
-    { collection: 'media', fields },
-    { collection: 'visits', record: visit, changes: { hasMedia: true } }
-  ]))
-  return media
-}
-
 // Resolves to the media record. On failure it rejects and the capture is kept as failed.
 export const storeCapture = (capture) => async (dispatch, getState, services) => {
   const captureFiles = getCaptureFiles(getState(), services)
@@ -49,7 +38,7 @@ export const storeCapture = (capture) => async (dispatch, getState, services) =>
   let media
   try {
     await captureFiles.stage(capture)
-    media = await dispatch(createMediaRecord(await captureFiles.writeVariants(capture)))
+    media = await dispatch(createRecord({ collection: 'media', fields: await captureFiles.writeVariants(capture) }))
   } catch (error) {
     dispatch(captureSaveFailed(capture))
     throw error

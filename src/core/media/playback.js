@@ -3,6 +3,8 @@
 
 import { SECOND_MS } from '#shared/limits.js'
 
+import { clamp } from './geometry.js'
+
 export const PLAYBACK_RATES = [0.25, 0.5, 1]
 
 const DEFAULT_FRAME_RATE = 30
@@ -13,11 +15,6 @@ const SEEK_THRESHOLD_MS = 500
 // Wall-clock time over which a rate adjustment cancels the measured drift.
 const CORRECTION_PERIOD_MS = 400
 const MAX_RATE_ADJUSTMENT = 0.5
-
-export function clamp (value, min, max) {
-  'worklet'
-  return Math.min(Math.max(value, min), max)
-}
 
 export function buildClip (media, offsetMs = 0) {
   return { durationMs: media.durationMs, frameRate: media.frameRate ?? DEFAULT_FRAME_RATE, offsetMs }

@@ -1,6 +1,6 @@
 // The space that media takes on this phone. Only an original that the server has verified may be removed.
 
-import { selectUser } from '#core/auth/selectors.js'
+import { selectUserId } from '#core/auth/selectors.js'
 import { readVisitDetails } from '#core/records/commands.js'
 import { selectVisitsByHorseId } from '#core/records/selectors.js'
 import { splitIntoChunks } from '#shared/chunks.js'
@@ -18,11 +18,11 @@ const CATEGORY_PATTERNS = {
 const sumByteSizes = (entries) => entries.reduce((total, entry) => total + entry.byteSize, 0)
 
 const listMediaFiles = () => (dispatch, getState, { files }) => (
-  files.list(files.getUri(getMediaDirectoryPath(selectUser(getState()).id)))
+  files.list(files.getUri(getMediaDirectoryPath(selectUserId(getState()))))
 )
 
 const filterVerifiedOriginals = (entries) => async (dispatch, getState) => {
-  const userId = selectUser(getState()).id
+  const userId = selectUserId(getState())
   const entriesByPath = new Map(entries.map((entry) => [`${getMediaDirectoryPath(userId)}/${entry.name}`, entry]))
   const visitIds = Object.values(selectVisitsByHorseId(getState()))
     .flatMap((visitsById) => Object.values(visitsById))

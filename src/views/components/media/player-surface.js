@@ -15,11 +15,16 @@ export function PlayerSurface ({ media, playerProps, style, children }) {
   const [hasFailed, setHasFailed] = useState(false)
   const isPlayable = file.status === 'ready' && !hasFailed
 
+  function handleError (error) {
+    setHasFailed(true)
+    playerProps.onError(error)
+  }
+
   return (
     <View style={style}>
       {media.kind === 'video' && !isPlayable && <MediaPicture media={media} />}
       {isPlayable && (
-        <VideoView {...playerProps} uri={file.uri} onError={() => setHasFailed(true)} style={StyleSheet.absoluteFill} />
+        <VideoView {...playerProps} uri={file.uri} onError={handleError} style={StyleSheet.absoluteFill} />
       )}
       {children}
       <DownloadOverlay media={media} file={file} />

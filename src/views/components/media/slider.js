@@ -6,7 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
-import { clamp } from '#core/media/playback.js'
+import { clamp } from '#core/media/geometry.js'
 import { MIN_TOUCH_SIZE } from '#styles/spacing.js'
 import { createThemedStyles } from '#styles/theme.js'
 

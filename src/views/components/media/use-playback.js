@@ -6,11 +6,16 @@ import { createRef, useEffect, useEffectEvent, useState } from 'react'
 import {
   buildTimeline, getClipTime, getDriftCorrection, getLastFrameTime, hasClipEnded, stepFrames
 } from '#core/media/playback.js'
+import { useIsTopPage } from '#views/hooks/use-is-top-page.js'
+
+import { useIsForeground } from './use-is-foreground.js'
 
 const POLL_INTERVAL_MS = 100
 
 // The number of clips must not change while the hook is mounted.
 export function usePlayback (clips) {
+  const isTopPage = useIsTopPage()
+  const isVisible = useIsForeground() && isTopPage
   const [playerRefs] = useState(() => clips.map(() => createRef()))
   const [loadedIndexes, setLoadedIndexes] = useState([])
   const [positionMs, setPositionMs] = useState(0)
@@ -63,6 +68,10 @@ export function usePlayback (clips) {
     if (isReady && !isPlaying) showPosition()
   }, [isReady, isPlaying, positionMs, offsetsKey])
 
+  useEffect(() => {
+    if (!isVisible) setIsPlaying(false)
+  }, [isVisible])
+
   function seek (targetMs) {
     setIsPlaying(false)
     setPositionMs(targetMs)
@@ -86,6 +95,11 @@ export function usePlayback (clips) {
     seek((timeMs) => stepFrames({ timeMs, frameCount, frameRate, maxTimeMs }))
   }
 
+  function handlePlayerError (index) {
+    setIsPlaying(false)
+    setLoadedIndexes((indexes) => indexes.filter((other) => other !== index))
+  }
+
   function getPlayerProps (index) {
     const isLeader = index === leaderIndex
     return {
@@ -93,6 +107,7 @@ export function usePlayback (clips) {
       isPaused: !isPlaying || (!isLeader && hasClipEnded(clips[index], positionMs)),
       rate: rate * (rateFactors[index] ?? 1),
       onLoad: () => setLoadedIndexes((indexes) => [...indexes, index]),
+      onError: () => handlePlayerError(index),
       onEnd: () => isLeader && isPlaying && seek(lengthMs)
     }
   }

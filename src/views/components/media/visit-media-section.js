@@ -9,7 +9,8 @@ import { selectSavingCaptures } from '#core/media/selectors.js'
 import { selectUploadState } from '#core/sync/selectors.js'
 import { SectionLabel } from '#views/components/section-label.js'
 import { Text } from '#views/components/text.js'
-import { buildPath, PATHS } from '#views/paths.js'
+import { buildVisitPath } from '#views/components/visits/visit-paths.js'
+import { PATHS } from '#views/paths.js'
 
 import { MediaStrip } from './media-strip.js'
 import { useIsOwnRecord } from './use-is-own-record.js'
@@ -36,7 +37,7 @@ export function VisitMediaSection ({ visit }) {
   const detail = isOwnVisit && unsentCount > 0 ? `${unsentCount} of ${mediaList.length} to send` : mediaList.length
 
   function openMedia (media) {
-    navigate(buildPath(PATHS.media, { horseId: visit.horseId, visitId: visit.id, mediaId: media.id }))
+    navigate(buildVisitPath(visit, PATHS.media, { mediaId: media.id }))
   }
 
   return (

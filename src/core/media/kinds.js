@@ -1,0 +1,3 @@
+export function isStillImage (media) {
+  return media.kind === 'photo' || media.kind === 'annotation'
+}
