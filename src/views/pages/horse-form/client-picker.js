@@ -19,7 +19,7 @@ import { SearchField } from '#views/components/search-field.js'
 import { SelectField } from '#views/components/select-field.js'
 import { Sheet } from '#views/components/sheet.js'
 import { Text } from '#views/components/text.js'
-import { SAVE_FAILURE_MESSAGE } from '#views/hooks/use-command.js'
+import { describeFailure } from '#views/hooks/use-command.js'
 
 // value is a client id or null. A name that is not on the list can be added without leaving the form.
 export function ClientPicker ({ value, onChange, error, hint }) {
@@ -57,8 +57,8 @@ function ClientSheet ({ selectedId, onChoose, onClose }) {
     if (!result.success) return setError(result.error.issues[0].message)
     try {
       onChoose((await dispatch(createClient(result.data))).id)
-    } catch {
-      setError(SAVE_FAILURE_MESSAGE)
+    } catch (failure) {
+      setError(describeFailure(failure))
     }
   }
 

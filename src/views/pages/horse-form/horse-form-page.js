@@ -56,9 +56,12 @@ function HorseForm ({ horse }) {
   async function saveHorse ({ values, changes }) {
     const { isDone, result } = await runCommand(horse ? editHorse({ horse, changes }) : createHorse(values))
     if (!isDone) return
-    if (horse) navigate(-1)
-    else if (shouldStartVisit) await startVisit(result, { replace: true })
-    else navigate(buildPath(PATHS.horse, { horseId: result.id }), { replace: true })
+    if (horse) return navigate(-1)
+    if (!shouldStartVisit) return navigate(buildPath(PATHS.horse, { horseId: result.id }), { replace: true })
+
+    // Closes Pick horse as well as this form, so that Back from the visit leads to Today.
+    navigate(-2)
+    await startVisit(result)
   }
 
   const { submit, ...fieldProps } = useRecordForm({

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
 import { requestSignInCode, verifySignInCode } from '#core/auth/commands.js'
-import { SIGN_IN_CODE_LENGTH, verifyCodeSchema } from '#shared/sign-in-schemas.js'
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES, verifyCodeSchema } from '#shared/sign-in-schemas.js'
 import { SPACING } from '#styles/spacing.js'
 import { Banner } from '#views/components/banner.js'
 import { Button } from '#views/components/button.js'
@@ -55,7 +55,7 @@ export function CodeStep ({ email, onChangeEmail }) {
   const message = (
     <>
       We sent a {SIGN_IN_CODE_LENGTH}-digit code to <Text variant='bodyStrong'>{email}</Text>.
-      It works for 10 minutes.
+      It works for {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
     </>
   )
 
