@@ -5,13 +5,13 @@ import { randomInt, timingSafeEqual } from 'node:crypto'
 
 import { HttpsError } from 'firebase-functions/https'
 
+import { formatCount } from '../shared/format-count.js'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../shared/limits.js'
-import { SIGN_IN_CODE_LENGTH } from '../shared/sign-in-schemas.js'
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '../shared/sign-in-schemas.js'
 import { sendEmail } from '../support/email.js'
 import { computeKeyedHash } from '../support/keyed-hash.js'
 import { enforceRateLimit } from '../support/rate-limit.js'
 
-const CODE_LIFETIME_MINUTES = 10
 const MAX_FAILURE_COUNT = 5
 
 const RATE_LIMIT_MESSAGE = 'Too many codes have been asked for.'
@@ -20,10 +20,13 @@ const ADDRESS_LIMITS = [
   { name: 'codesPerAddressPerDay', maxCount: 30, windowMs: DAY_MS, message: RATE_LIMIT_MESSAGE }
 ]
 
-const REFUSAL_MESSAGES = {
-  incorrect: 'That code isn’t right. Check the email and try again.',
-  expired: 'That code has expired. Ask for a new one.',
-  voided: 'Too many wrong codes. Ask for a new one.'
+const EXPIRED_REFUSAL = { reason: 'expired', message: 'That code has expired. Ask for a new one.' }
+const VOIDED_REFUSAL = { reason: 'voided', message: 'Too many wrong codes. Ask for a new one.' }
+
+function buildFailureRefusal (failureCount) {
+  if (failureCount === MAX_FAILURE_COUNT) return VOIDED_REFUSAL
+  const triesLeft = formatCount(MAX_FAILURE_COUNT - failureCount, 'try', 'tries')
+  return { reason: 'incorrect', message: `That code isn’t right. ${triesLeft} left.` }
 }
 
 function getCodeReference (context, { email, purpose }) {
@@ -48,13 +51,13 @@ export async function sendSignInCode (context, { email, purpose, action }) {
   await getCodeReference(context, { email, purpose }).set({
     codeHash: computeKeyedHash(context, purpose, email, code),
     failureCount: 0,
-    expiresAt: context.clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS
+    expiresAt: context.clock.now() + SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS
   })
   await sendEmail(context, {
     to: email,
     subject: `${code} is your Clinch code`,
     heading: 'Your code',
-    paragraphs: [`Enter this code to ${action}. It works once, for ${CODE_LIFETIME_MINUTES} minutes.`],
+    paragraphs: [`Enter this code to ${action}. It works once, for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`],
     code,
     footnote: 'If you didn’t ask for a code, you can ignore this email. Never pass a code on to anyone.'
   })
@@ -65,19 +68,19 @@ export async function consumeSignInCode (context, { email, purpose, code }) {
   const reference = getCodeReference(context, { email, purpose })
   const codeHash = Buffer.from(computeKeyedHash(context, purpose, email, code))
 
-  // The transaction returns the reason rather than throwing, which would roll back failureCount.
-  const reason = await context.firestore.runTransaction(async (transaction) => {
+  // The transaction returns the refusal rather than throwing, which would roll back failureCount.
+  const refusal = await context.firestore.runTransaction(async (transaction) => {
     const stored = (await transaction.get(reference)).data()
-    if (!stored || stored.expiresAt <= context.clock.now()) return 'expired'
-    if (stored.failureCount >= MAX_FAILURE_COUNT) return 'voided'
+    if (!stored || stored.expiresAt <= context.clock.now()) return EXPIRED_REFUSAL
+    if (stored.failureCount >= MAX_FAILURE_COUNT) return VOIDED_REFUSAL
     if (timingSafeEqual(codeHash, Buffer.from(stored.codeHash))) {
       transaction.delete(reference)
       return null
     }
     const failureCount = stored.failureCount + 1
     transaction.update(reference, { failureCount })
-    return failureCount === MAX_FAILURE_COUNT ? 'voided' : 'incorrect'
+    return buildFailureRefusal(failureCount)
   })
 
-  if (reason) throw new HttpsError('invalid-argument', REFUSAL_MESSAGES[reason], { field: 'code', reason })
+  if (refusal) throw new HttpsError('invalid-argument', refusal.message, { field: 'code', reason: refusal.reason })
 }

@@ -3,7 +3,7 @@
 
 import { FieldValue } from 'firebase-admin/firestore'
 import { HttpsError } from 'firebase-functions/https'
-import * as logger from 'firebase-functions/logger'
+import { logger } from 'firebase-functions/logger'
 
 import { MAX_TRANSCRIPT_LENGTH } from '../shared/limits.js'
 import { getMediaKey } from '../shared/media-files.js'

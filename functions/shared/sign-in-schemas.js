@@ -3,6 +3,7 @@ import { z } from 'zod'
 import { emailSchema } from './field-schemas.js'
 
 export const SIGN_IN_CODE_LENGTH = 6
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10
 
 const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH}-digit code from the email.`
 

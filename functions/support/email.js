@@ -1,7 +1,7 @@
 // Every email has one layout, as HTML and as plain text. Styles are inline because mail clients drop style sheets.
 
 import { HttpsError } from 'firebase-functions/https'
-import * as logger from 'firebase-functions/logger'
+import { logger } from 'firebase-functions/logger'
 
 import { html } from '../shared/html.js'
 import { LIGHT_COLORS as colors } from '../shared/palette.js'

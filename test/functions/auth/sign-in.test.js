@@ -115,6 +115,10 @@ describe('a code', () => {
     await expect(verifyCode(code)).rejects.toThrow('That code has expired. Ask for a new one.')
   })
 
+  test('that is wrong is refused with the number of tries left', async () => {
+    await expect(verifyCode(getWrongCode(await requestCode()))).rejects.toThrow('That code isn’t right. 4 tries left.')
+  })
+
   test('works after four failures', async () => {
     const code = await requestCode()
     for (let index = 0; index < 4; index++) await sendWrongCodes(code, 1)

@@ -2,17 +2,13 @@
 // keeps its messages. Triggers do not fire by themselves: call backend.functions.<name>.run(event).
 
 import { randomUUID } from 'node:crypto'
-import { mkdtemp, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
-import path from 'node:path'
 
 import { deleteApp, initializeApp } from 'firebase-admin/app'
 
 import { createFakeTranscriber } from '../../../dev/functions/fake-transcriber.js'
-import { createDirectoryObjectStore } from '../../../dev/media-store/directory-object-store.js'
-import { startMediaStoreServer } from '../../../dev/media-store/media-store-server.js'
 import { createContext, createFunctions } from '../../../functions/create-functions.js'
 import { readDocument } from '../../../functions/support/documents.js'
+import { startFakeObjectStore } from './object-stores.js'
 import { getTestProjectId } from './project-id.js'
 
 export async function clearProject (projectId) {
@@ -36,18 +32,6 @@ function createClock () {
 function createMailer () {
   const messages = []
   return { messages, send: async (message) => { messages.push(message) } }
-}
-
-export async function startFakeObjectStore () {
-  const directory = await mkdtemp(path.join(tmpdir(), 'clinch-bucket-'))
-  const server = await startMediaStoreServer({ directory })
-  return {
-    objectStore: createDirectoryObjectStore({ directory, origin: server.origin }),
-    async close () {
-      await server.close()
-      await rm(directory, { recursive: true })
-    }
-  }
 }
 
 // Returns an object that each test finds reset, over an empty project. It holds the members of the functions' context
