@@ -1,0 +1,59 @@
+// Photographs one screen state in both themes and sizes, and runs the accessibility check on it.
+
+import { mkdir } from 'node:fs/promises'
+import path from 'node:path'
+
+import { AxeBuilder } from '@axe-core/playwright'
+import { expect } from '@playwright/test'
+
+import { SCREENSHOT_DIRECTORY } from '../../../dev/paths.js'
+
+const COLOR_SCHEMES = ['light', 'dark']
+const PHONE_SIZES = [{ width: 390, height: 844 }, { width: 320, height: 568 }]
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']
+const STABLE_FRAME_COUNT = 8
+
+// Lists measure their rows over several frames after a resize.
+function waitForLayout (page) {
+  return page.evaluate(async (frameCount) => {
+    await document.fonts.ready
+    for (let index = 0; index < frameCount; index += 1) await new Promise(requestAnimationFrame)
+    const eagerImages = [...document.images].filter((image) => image.loading !== 'lazy')
+    await Promise.allSettled(eagerImages.map((image) => image.decode()))
+  }, STABLE_FRAME_COUNT)
+}
+
+async function checkAccessibility (page, name) {
+  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).setLegacyMode().analyze()
+  const problems = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 240)}`))
+  expect.soft(problems, `Accessibility of ${name}`).toEqual([])
+}
+
+async function writeSheet (page, name, images) {
+  const sheetPage = await page.context().browser().newPage({ viewport: { width: 1500, height: 876 } })
+  const imageTags = images.map((image) => `<img src="data:image/png;base64,${image.toString('base64')}">`)
+  await sheetPage.setContent(
+    `<body style="display:flex;align-items:start;gap:16px;margin:16px;background:#8f877b">${imageTags.join('')}`
+  )
+  await sheetPage.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, 'sheets', `${name}.png`) })
+  await sheetPage.close()
+}
+
+// Writes <name>.<theme>.<width>.png, and sheets/<name>.png with all four side by side.
+export async function captureScreen (page, name) {
+  await mkdir(path.join(SCREENSHOT_DIRECTORY, 'sheets'), { recursive: true })
+  const images = []
+  for (const size of PHONE_SIZES) {
+    await page.setViewportSize(size)
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme })
+      await waitForLayout(page)
+      const imagePath = path.join(SCREENSHOT_DIRECTORY, `${name}.${colorScheme}.${size.width}.png`)
+      images.push(await page.screenshot({ path: imagePath }))
+      if (size === PHONE_SIZES[0]) await checkAccessibility(page, `${name} (${colorScheme})`)
+    }
+  }
+  await page.setViewportSize(PHONE_SIZES[0])
+  await page.emulateMedia({ colorScheme: 'light' })
+  await writeSheet(page, name, images)
+}
