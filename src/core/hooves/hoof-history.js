@@ -37,3 +37,18 @@ export function listMeasurements (horseVisits, hoofPosition, property) {
 export function listHoofVisits (horseVisits, hoofPosition) {
   return horseVisits.filter((visit) => !isHoofEmpty(getHoof(visit, hoofPosition)))
 }
+
+export function findLatestHoofPhoto (horseVisits, horseMedia, hoofPosition) {
+  return listHoofPhotos(horseVisits, horseMedia, hoofPosition)[0]?.media
+}
+
+// Returns up to two photos, oldest first: those most recently picked (pickedIds is latest first), then the newest.
+// A second photo from the same visit is the last choice, since it shows no change over time.
+export function pickPhotoPair (photos, pickedIds) {
+  const pickedPhotos = pickedIds.flatMap((id) => photos.filter(({ media }) => media.id === id))
+  const [firstPhoto, secondPick] = pickedPhotos.length > 0 ? pickedPhotos : [photos[0]]
+  const secondPhoto = secondPick ??
+    photos.find(({ visit }) => visit !== firstPhoto.visit) ??
+    photos.find((photo) => photo !== firstPhoto)
+  return photos.filter((photo) => photo === firstPhoto || photo === secondPhoto).reverse()
+}

@@ -6,7 +6,7 @@ import { isCycleVisit, isVisitEmpty } from './cycle.js'
 
 const REPEATABLE_FIELDS = ['workType', ...Object.values(HOOF_FIELD_NAMES).map((fieldNames) => fieldNames.shoeType)]
 
-function listEarlierVisits (horseVisits, visit) {
+export function listEarlierVisits (horseVisits, visit) {
   return horseVisits.slice(horseVisits.findIndex(({ id }) => id === visit.id) + 1)
 }
 
