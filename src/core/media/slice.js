@@ -2,8 +2,6 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
-import { sessionEnded } from '#core/auth/slice.js'
-
 const capturesSlice = createSlice({
   name: 'captures',
   initialState: {},
@@ -17,8 +15,7 @@ const capturesSlice = createSlice({
     captureRemoved (state, { payload: capture }) {
       delete state[capture.id]
     }
-  },
-  extraReducers: (builder) => builder.addCase(sessionEnded, () => ({}))
+  }
 })
 
 export const { captureSaveStarted, captureSaveFailed, captureRemoved } = capturesSlice.actions

@@ -1,8 +1,6 @@
 // A voice note's transcript: retried when it has failed, and saved as it is typed.
 
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useDispatch } from 'react-redux'
 
 import { editTranscript, endTranscriptEditing, retryTranscription } from '#core/media/commands.js'
 import { getTranscriptStatus } from '#core/media/transcript-status.js'
@@ -12,7 +10,9 @@ import { SPACING } from '#styles/spacing.js'
 import { Button } from '#views/components/button.js'
 import { Text } from '#views/components/text.js'
 import { TextField } from '#views/components/text-field.js'
+import { SaveFailureBanner } from '#views/components/visits/save-failure-banner.js'
 import { useCommand } from '#views/hooks/use-command.js'
+import { useTypedText } from '#views/hooks/use-typed-text.js'
 
 import { useIsOwnRecord } from './use-is-own-record.js'
 
@@ -27,51 +27,39 @@ export function Transcript ({ media, transcript, style }) {
     return text ? <View style={style}><Text selectable>{text}</Text></View> : null
   }
 
-  const retry = () => runCommand(retryTranscription(media), {
-    failureMessage: 'Transcribing needs signal. The voice note is safe; try again when you have some.'
-  })
-
   return (
     <View style={[styles.transcript, style]}>
-      {status === 'failed' && <Button variant='secondary' label='Try again' onPress={retry} />}
+      {status === 'failed' && (
+        <Button variant='secondary' label='Try again' onPress={() => runCommand(retryTranscription(media))} />
+      )}
       <TranscriptField transcript={transcript} />
     </View>
   )
 }
 
 function TranscriptField ({ transcript }) {
-  const dispatch = useDispatch()
-  const runCommand = useCommand()
-  // The typed text, until it is stored. Without it the field follows the record.
-  const [draft, setDraft] = useState(null)
-  const [hasSaveFailed, setHasSaveFailed] = useState(false)
-
-  async function saveText (text) {
-    setDraft(text)
-    try {
-      await dispatch(editTranscript(transcript, text))
-      setDraft((current) => current === text ? null : current)
-      setHasSaveFailed(false)
-    } catch {
-      setHasSaveFailed(true)
-    }
-  }
+  const typedText = useTypedText({
+    value: getTranscriptText(transcript),
+    save: (text) => editTranscript(transcript, text),
+    endEditing: () => endTranscriptEditing(transcript),
+    parseText: (value) => ({ value })
+  })
+  const { text, changeText, endTyping } = typedText
 
   return (
-    <>
+    <View>
       <TextField
         multiline
         isLabelHidden
         label='Transcript'
         placeholder={transcript.status === 'done' ? 'No words were heard. Type them here.' : 'Or type what you said'}
-        value={draft ?? getTranscriptText(transcript)}
+        value={text}
         maxLength={MAX_TRANSCRIPT_LENGTH}
-        error={hasSaveFailed ? 'Not saved yet. Check that the phone has free space.' : null}
-        onChangeText={saveText}
-        onBlur={() => runCommand(endTranscriptEditing(transcript))}
+        onChangeText={changeText}
+        onBlur={endTyping}
       />
-      {hasSaveFailed && <Button variant='secondary' label='Save again' onPress={() => saveText(draft)} />}
-    </>
+      <SaveFailureBanner typedFields={[typedText]} />
+    </View>
   )
 }
 
