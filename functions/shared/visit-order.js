@@ -2,7 +2,7 @@
 
 import { formatCalendarDate, getVisitDate } from './local-time.js'
 
-export function sortVisitsByDate (visits) {
+export function sortVisitsChronologically (visits) {
   return visits
     .map((visit) => ({ visit, dateTime: Date.parse(getVisitDate(visit)) }))
     .sort((first, second) => first.dateTime - second.dateTime || first.visit.startedAt - second.visit.startedAt)

@@ -3,7 +3,7 @@ import { HttpsError } from 'firebase-functions/https'
 
 import { DAY_MS } from '../shared/limits.js'
 import { getVisitDate } from '../shared/local-time.js'
-import { sortVisitsByDate } from '../shared/visit-order.js'
+import { sortVisitsChronologically } from '../shared/visit-order.js'
 import { generateShareToken } from './share-token.js'
 import { readShareableHorse, readSharedRecords } from './shared-records.js'
 
@@ -29,7 +29,7 @@ export async function createShare (context, { input, user }) {
   }
   const { horse, visits } = await requireShareableRecords(context, user, input)
 
-  const visitDates = sortVisitsByDate(visits).map(getVisitDate)
+  const visitDates = sortVisitsChronologically(visits).map(getVisitDate)
   const token = generateShareToken()
   const now = context.clock.now()
   const share = {

@@ -1,7 +1,7 @@
 // The public HTTP function behind every link. Each request checks the token, the sharer's access and, on a team link,
 // the reader's membership. Whatever the reason, a link that does not work gets the same response.
 
-import * as logger from 'firebase-functions/logger'
+import { logger } from 'firebase-functions/logger'
 
 import { DAY_MS } from '../shared/limits.js'
 import { FONT_DATA } from '../shared/report/font-data.js'

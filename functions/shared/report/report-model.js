@@ -7,7 +7,7 @@ import { getHoof, listVisitConditions } from '../hooves.js'
 import { formatCalendarDate, getVisitDate } from '../local-time.js'
 import { describeMedia, describeMediaCounts } from '../media-text.js'
 import { getTranscriptText } from '../transcript-text.js'
-import { describeDateRange, sortVisitsByDate } from '../visit-order.js'
+import { describeDateRange, sortVisitsChronologically } from '../visit-order.js'
 import { isVisitEditedLater } from '../visit-status.js'
 import {
   describeCondition, describeLateWriteUp, describeMeasurements, describeSoundness, describeVisitTimes, describeWork,
@@ -109,7 +109,7 @@ function buildVisitSection (source, { includeNotes, includeHistory, toeLengthUni
 // isMediaOnly }. options is { includeNotes, includeHistory, toeLengthUnit, now }. Times are epoch milliseconds.
 export function buildReport (sources, options) {
   const sourcesByVisit = new Map(sources.map((source) => [source.visit, source]))
-  const visits = sortVisitsByDate([...sourcesByVisit.keys()])
+  const visits = sortVisitsChronologically([...sourcesByVisit.keys()])
   const horseCount = new Set(visits.map((visit) => visit.horseId)).size
   return {
     title: horseCount === 1 ? sources[0].horseName : formatCount(horseCount, 'horse'),

@@ -1,0 +1,75 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronUp from 'lucide-react-native/icons/chevron-up'
+import { StyleSheet } from 'react-native'
+
+import { getTickState, isMediaTicked } from '#core/shares/share-selection.js'
+import { formatCalendarDate, getVisitDate } from '#shared/local-time.js'
+import { describeMedia, describeMediaCounts } from '#shared/media-text.js'
+import { describeWork, formatVisitTime, joinParts } from '#shared/visit-text.js'
+import { SPACING } from '#styles/spacing.js'
+import { IconButton } from '#views/components/icon-button.js'
+import { MediaThumbnail } from '#views/components/media/media-thumbnail.js'
+import { useVisitMedia } from '#views/components/media/use-visit-media.js'
+import { CheckRow } from '#views/components/shares/check-row.js'
+
+const THUMBNAIL_SIZE = 44
+const SOUND_WARNING = 'Video may have sound'
+
+const mayHaveSound = (media) => media.kind === 'video' && media.hasAudio
+
+// An unticked visit lists what it holds; a ticked one lists what the link will hold.
+function describeVisit (visit, mediaList, tickedMedia, tickState) {
+  if (!tickState) return describeMediaCounts(mediaList) ?? describeWork(visit)
+  const untickedCount = mediaList.length - tickedMedia.length
+  const mediaText = describeMediaCounts(tickedMedia)
+  if (tickState === 'mixed') return `${mediaText} only`
+  return joinParts([mediaText ?? describeWork(visit), untickedCount > 0 && `${untickedCount} left out`])
+}
+
+export function ShareVisitRow ({
+  visit, visitSelection, isFormerOwner, isExpanded, hasDivider, onToggleExpanded, onTickVisit, onTickMedia
+}) {
+  const mediaList = useVisitMedia(visit.id).toReversed()
+  const tickedMedia = mediaList.filter((media) => isMediaTicked(visitSelection, media))
+  const tickState = getTickState(visitSelection)
+  const coverMedia = mediaList.find(({ kind }) => kind !== 'audio')
+  const date = formatCalendarDate(getVisitDate(visit))
+
+  return (
+    <CheckRow
+      title={date}
+      subtitle={describeVisit(visit, mediaList, tickedMedia, tickState)}
+      warning={joinParts([isFormerOwner && 'Former owner', tickedMedia.some(mayHaveSound) && SOUND_WARNING])}
+      leading={coverMedia && <MediaThumbnail media={coverMedia} size={THUMBNAIL_SIZE} />}
+      isChecked={tickState}
+      onChange={onTickVisit}
+      hasDivider={hasDivider}
+      trailing={mediaList.length > 0 && (
+        <IconButton
+          icon={isExpanded ? ChevronUp : ChevronDown}
+          size={20}
+          label={`${isExpanded ? 'Hide' : 'Choose'} media from ${date}`}
+          onPress={onToggleExpanded}
+          style={styles.toggle}
+        />
+      )}
+    >
+      {isExpanded && mediaList.map((media) => (
+        <CheckRow
+          key={media.id}
+          isNested
+          title={describeMedia(media)}
+          subtitle={formatVisitTime(visit, media.capturedAt)}
+          warning={mayHaveSound(media) && 'May have sound'}
+          leading={<MediaThumbnail media={media} size={THUMBNAIL_SIZE} />}
+          isChecked={isMediaTicked(visitSelection, media)}
+          onChange={(isTicked) => onTickMedia(media, isTicked)}
+        />
+      ))}
+    </CheckRow>
+  )
+}
+
+const styles = StyleSheet.create({
+  toggle: { marginRight: -SPACING.md }
+})

@@ -1,0 +1,113 @@
+import Link from 'lucide-react-native/icons/link'
+import { useEffect } from 'react'
+import { StyleSheet } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+import { useNavigate } from 'react-router-native'
+
+import { selectIsHistoryLoaded, selectShares } from '#core/records/selectors.js'
+import { revokeShare } from '#core/shares/commands.js'
+import { syncNow } from '#core/sync/commands.js'
+import { getShareStatus } from '#shared/share-status.js'
+import { EmptyState } from '#views/components/empty-state.js'
+import { OfflineBanner } from '#views/components/offline-banner.js'
+import { PageList } from '#views/components/page-list.js'
+import { SectionLabel } from '#views/components/section-label.js'
+import { useSendLink } from '#views/components/shares/use-send-link.js'
+import { SkeletonRows } from '#views/components/skeleton-rows.js'
+import { useCommand } from '#views/hooks/use-command.js'
+import { useConfirm } from '#views/hooks/use-confirm.js'
+import { useNow } from '#views/hooks/use-now.js'
+import { useRefreshControl } from '#views/hooks/use-refresh-control.js'
+import { useToast } from '#views/hooks/use-toast.js'
+import { PageLayout } from '#views/layouts/page-layout.js'
+import { PATHS } from '#views/paths.js'
+
+import { ShareRow } from './share-row.js'
+
+const TITLE = 'Shared links'
+
+function buildRows (shares, now) {
+  const isActive = (share) => getShareStatus(share, now) === 'active'
+  return [['Active', shares.filter(isActive)], ['Ended', shares.filter((share) => !isActive(share))]]
+    .filter(([, sectionShares]) => sectionShares.length > 0)
+    .flatMap(([label, sectionShares]) => [
+      { key: label, label, count: sectionShares.length },
+      ...sectionShares.map((share) => ({ key: share.id, share }))
+    ])
+}
+
+function useRevokeShare () {
+  const confirm = useConfirm()
+  const runCommand = useCommand()
+  const showToast = useToast()
+
+  return async function confirmAndRevoke (share) {
+    const isConfirmed = await confirm({
+      title: 'Revoke this link?',
+      message: `The link to ${share.horseName}’s records stops working for everyone who has it. Your records stay.`,
+      confirmLabel: 'Revoke link',
+      isDestructive: true
+    })
+    if (!isConfirmed) return
+    const failureMessage = 'The link wasn’t revoked, so it still works. Try again when you have signal.'
+    const { isDone } = await runCommand(revokeShare(share.id), { failureMessage })
+    if (isDone) showToast({ message: 'Link revoked' })
+  }
+}
+
+export function SharesPage () {
+  const dispatch = useDispatch()
+  const navigate = useNavigate()
+  const shares = useSelector(selectShares)
+  const isLoaded = useSelector(selectIsHistoryLoaded)
+  const now = useNow()
+  const sendLink = useSendLink()
+  const confirmAndRevoke = useRevokeShare()
+  const refreshControl = useRefreshControl(() => dispatch(syncNow()))
+
+  // View counts change on the server.
+  useEffect(() => {
+    dispatch(syncNow())
+  }, [dispatch])
+
+  if (shares.length === 0) {
+    return (
+      <PageLayout title={TITLE}>
+        {!isLoaded && <SkeletonRows rowCount={3} />}
+        {isLoaded && (
+          <EmptyState
+            icon={Link}
+            title='No links yet'
+            message='Open a horse and tap Share to send its visits to an owner or a vet.'
+            actionLabel='Find a horse'
+            onAction={() => navigate(PATHS.clients)}
+          />
+        )}
+      </PageLayout>
+    )
+  }
+
+  const renderItem = ({ item }) => item.share
+    ? <ShareRow share={item.share} now={now} onSend={sendLink} onRevoke={confirmAndRevoke} />
+    : <SectionLabel label={item.label} detail={item.count} style={styles.label} />
+
+  return (
+    <PageLayout
+      title={TITLE}
+      isScrollable={false}
+      banner={<OfflineBanner>No signal. Revoking a link needs signal.</OfflineBanner>}
+    >
+      <PageList
+        data={buildRows(shares, now)}
+        keyExtractor={({ key }) => key}
+        getItemType={({ share }) => share ? 'share' : 'label'}
+        renderItem={renderItem}
+        refreshControl={refreshControl}
+      />
+    </PageLayout>
+  )
+}
+
+const styles = StyleSheet.create({
+  label: { marginBottom: 0 }
+})
