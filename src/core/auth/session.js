@@ -26,7 +26,7 @@ export async function openSession ({ services, store, userId, deviceId }) {
   })
 
   function getAuthor () {
-    const authorName = selectAccount(getState())?.user?.displayName ?? ''
+    const authorName = selectAccount(getState()).user?.displayName ?? ''
     return { userId, deviceId, authorName, generateId, now: clock.now() }
   }
 

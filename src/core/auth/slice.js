@@ -1,20 +1,21 @@
 // status: 'starting' until stored data is open, then 'signedIn', 'signedOut', or 'failed' with an errorMessage.
 
-import { createAction, createSlice } from '@reduxjs/toolkit'
+import { createSlice } from '@reduxjs/toolkit'
+
+const initialState = { status: 'starting', userId: null, errorMessage: null, isAccountDeleted: false }
 
 const authSlice = createSlice({
   name: 'auth',
-  initialState: { status: 'starting', userId: null, errorMessage: null },
+  initialState,
   reducers: {
-    sessionStarted: (state, { payload: userId }) => ({ status: 'signedIn', userId, errorMessage: null }),
-    sessionEnded: () => ({ status: 'signedOut', userId: null, errorMessage: null }),
-    startupFailed: (state, { payload: errorMessage }) => ({ status: 'failed', userId: null, errorMessage }),
-    startupRetried: () => ({ status: 'starting', userId: null, errorMessage: null })
+    sessionStarted: (state, { payload: userId }) => ({ ...initialState, status: 'signedIn', userId }),
+    sessionEnded: (state) => ({ ...state, status: 'signedOut', userId: null }),
+    // The account's deletion was requested, so the session ends and its local data goes, unsent work included.
+    accountDeleted: (state) => ({ ...state, isAccountDeleted: true }),
+    startupFailed: (state, { payload: errorMessage }) => ({ ...initialState, status: 'failed', errorMessage }),
+    startupRetried: () => initialState
   }
 })
 
-// The account's deletion was requested, so its local data goes, unsent work included.
-export const accountDeleted = createAction('auth/accountDeleted')
-
-export const { sessionEnded, sessionStarted, startupFailed, startupRetried } = authSlice.actions
+export const { accountDeleted, sessionEnded, sessionStarted, startupFailed, startupRetried } = authSlice.actions
 export const authReducer = authSlice.reducer

@@ -34,7 +34,8 @@ export function loadStartupRecords ({ database, dispatch, clock }) {
     const recentKeys = summaries.filter((summary) => summary.lastVisitAt >= recentSince).flatMap(({ id, years }) => (
       years.filter((year) => year >= firstYear).map((year) => getVisitsKey(id, year))
     ))
-    dispatch(groupsLoaded({ groups: await readGroups(transaction, [...STARTUP_KEYS, ...recentKeys]), recentSince }))
+    const groups = await readGroups(transaction, [...STARTUP_KEYS, ...recentKeys])
+    dispatch(groupsLoaded({ groups: groups.filter(([, rows]) => Object.keys(rows).length > 0), recentSince }))
   })
 }
 

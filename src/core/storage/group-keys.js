@@ -31,6 +31,9 @@ export const getVisitsKey = (horseId, year) => `visits/${horseId}/${year}`
 export const getTranscriptsKey = (horseId) => `transcripts/${horseId}`
 export const getMediaGroupKey = (visitId) => `media/${visitId}`
 
+// The visits of a teammate's horse that any stored record refers to, whether or not the visit itself has arrived.
+export const getTeamVisitIdsKey = (horseId) => `teamVisitIds/${horseId}`
+
 // subjectId is the visit's id, or the record's own id for a record outside a visit.
 export const getAuditEntriesKey = (subjectId) => `auditEntries/${subjectId}`
 

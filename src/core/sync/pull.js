@@ -5,7 +5,7 @@ import isEqual from 'fast-deep-equal'
 import { MINUTE_MS } from '#shared/limits.js'
 
 import { COLLECTIONS, getLineage } from '../records/collections.js'
-import { ACCOUNT_KEY, CURSORS_KEY } from '../storage/group-keys.js'
+import { ACCOUNT_KEY, CURSORS_KEY, getTeamVisitIdsKey } from '../storage/group-keys.js'
 import { applyRemoteRecord } from './apply-remote-record.js'
 import { advanceCursor, getStartPosition } from './cursor.js'
 import { getQueueKey } from './queue-entry.js'
@@ -40,10 +40,19 @@ async function filterTeamRecords (transaction, { collection, records, userId }) 
   return foreignRecords.filter((record) => sharedHorseIds.has(getHorseId(record)))
 }
 
+async function indexTeamVisits (transaction, records) {
+  const children = records.filter((record) => record.visitId)
+  await transaction.prefetch(children.map(({ horseId }) => getTeamVisitIdsKey(horseId)))
+  for (const { horseId, visitId } of children) await transaction.set(getTeamVisitIdsKey(horseId), visitId, true)
+}
+
 async function storePage (transaction, session, { collection, scope, documents }) {
   const tombstones = documents.filter((remote) => remote.purgedAt)
   let records = documents.filter((remote) => !remote.purgedAt)
-  if (scope.name === 'team') records = await filterTeamRecords(transaction, { collection, records, ...session })
+  if (scope.name === 'team') {
+    records = await filterTeamRecords(transaction, { collection, records, userId: session.userId })
+    await indexTeamVisits(transaction, records)
+  }
 
   const { getGroupKey } = COLLECTIONS[collection]
   await transaction.prefetch(records.flatMap((remote) => [getGroupKey(remote), getQueueKey(remote.id)]))
@@ -67,6 +76,7 @@ async function pullScope (session, { collection, scope, onPage }) {
     const { documents, position } = await withTimeout(request, PAGE_TIMEOUT_MS)
     const isLastPage = documents.length < PAGE_SIZE
     const nextCursor = advanceCursor(cursor, { position, isLastPage, pullStartedAt, now: clock.now() })
+    if (documents.length === 0 && nextCursor === cursor) return
     const isStored = await database.transact(async (transaction) => {
       // The cursor was reset, or another pull moved it, while this page was in flight.
       if (!isEqual(await transaction.get(CURSORS_KEY, cursorId), cursor)) return false

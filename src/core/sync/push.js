@@ -11,7 +11,7 @@ import { hasRecordChanges, readQueueEntry, updateQueueEntry } from './queue-entr
 import { createRefusal } from './refusals.js'
 import { withTimeout } from './timeout.js'
 
-// Keeps a commit within the limits of the security rules. The rest go in the next push.
+// Bounds the size of a commit. The rest go in the next push.
 const MAX_AUDIT_ENTRIES_PER_PUSH = 10
 
 async function readUnsentWork (transaction, { collection, recordId }) {
@@ -23,8 +23,15 @@ async function readUnsentWork (transaction, { collection, recordId }) {
   return { entry, local, auditEntryIds, auditEntries: auditEntryIds.flatMap((id) => auditGroup[id] ?? []) }
 }
 
-async function filterMissingEntries (serverTransaction, auditEntries) {
-  const existing = await Promise.all(auditEntries.map(({ id }) => serverTransaction.get('auditEntries', id)))
+// An edit's audit entry is never committed before its value, so it needs a read only if the server's field is as new.
+function canExist (auditEntry, remote) {
+  return auditEntry.reason === 'conflict' || remote?.fieldVersions[auditEntry.field]?.time >= auditEntry.at
+}
+
+async function filterMissingEntries (serverTransaction, auditEntries, remote) {
+  const existing = await Promise.all(auditEntries.map((auditEntry) => (
+    canExist(auditEntry, remote) ? serverTransaction.get('auditEntries', auditEntry.id) : null
+  )))
   return auditEntries.filter((_, index) => existing[index] === null)
 }
 
@@ -42,29 +49,31 @@ function writeChangedFields (serverTransaction, { collection, remote, merged }) 
   return { ...remote, ...changes }
 }
 
-async function writeToServer (serverTransaction, { entry, local, auditEntries }, { deviceId, authorName, now }) {
-  const { collection, baseVersions } = entry
-  const [remote, horse, missingEdits] = await Promise.all([
-    serverTransaction.get(collection, local.id),
-    local.horseId === undefined ? undefined : serverTransaction.get('horses', local.horseId),
-    filterMissingEntries(serverTransaction, auditEntries)
+// Sharing may have changed while the phone was offline, so new documents take the server's teamId. An existing record
+// has its horse's, except while the server is still copying a change, which ends in a refusal and a read of the horse.
+async function readRemote (serverTransaction, entry, local) {
+  const needsHorse = local.horseId !== undefined && (entry.isNew || entry.refusal !== null)
+  const [remote, horse] = await Promise.all([
+    serverTransaction.get(entry.collection, local.id),
+    needsHorse ? serverTransaction.get('horses', local.horseId) : undefined
   ])
   if (remote?.purgedAt || horse === null || horse?.purgedAt) throw createRefusal('purged', entry)
+  return { remote, sharing: local.horseId === undefined ? {} : { teamId: (horse ?? remote ?? local).teamId } }
+}
 
+async function writeToServer (serverTransaction, { entry, local, auditEntries }, { deviceId, authorName, now }) {
+  const { collection, baseVersions } = entry
+  const { remote, sharing } = await readRemote(serverTransaction, entry, local)
   const merged = remote && mergeRecord({ collection, local, remote, baseVersions, deviceId })
   const conflictEntries = merged ? buildConflictEntries({ collection, ...merged, at: now, authorName }) : []
-  const missingConflicts = await filterMissingEntries(serverTransaction, conflictEntries)
+  const missingEntries = await filterMissingEntries(serverTransaction, [...auditEntries, ...conflictEntries], remote)
 
-  // Sharing may have changed while the phone was offline.
-  const sharing = horse ? { teamId: horse.teamId } : {}
   const record = merged
     ? writeChangedFields(serverTransaction, { collection, remote, merged })
     : { ...local, ...INITIAL_SERVER_FIELDS[collection], ...sharing }
   if (!merged) serverTransaction.create(collection, record)
-  for (const auditEntry of [...missingEdits, ...missingConflicts]) {
-    serverTransaction.create('auditEntries', { ...auditEntry, ...sharing })
-  }
-  return { record, conflictEntries: missingConflicts }
+  for (const auditEntry of missingEntries) serverTransaction.create('auditEntries', { ...auditEntry, ...sharing })
+  return { record, conflictEntries: conflictEntries.filter((auditEntry) => missingEntries.includes(auditEntry)) }
 }
 
 export async function pushEntry ({ database, remoteDatabase, getAuthor }, queuedEntry) {

@@ -4,7 +4,8 @@
 import { getMediaPath, listMediaVariants } from '#shared/media-files.js'
 
 import { findVisit, readHorseVisits, readRecord, removeRecord } from '../records/stored-records.js'
-import { getAuditEntriesKey, getMediaGroupKey, getTranscriptsKey, listShardKeys } from '../storage/group-keys.js'
+import { getAuditEntriesKey, getMediaGroupKey, getTeamVisitIdsKey, getTranscriptsKey, listShardKeys }
+  from '../storage/group-keys.js'
 import { getQueueEntryId, getQueueKey, hasEditingPeriods, isPending } from './queue-entry.js'
 
 // The ids of records with unsent work, and of their ancestors. A transcript shares its media's id.
@@ -58,6 +59,20 @@ export async function createRecordRemover (transaction, { files, userId }) {
     await removeRecord(transaction, collection, record)
   }
 
+  // Team records that arrived before their parent, which may now never arrive.
+  async function removeOrphans (horseId, shouldRemove) {
+    const visitIds = Object.keys(await transaction.getGroup(getTeamVisitIdsKey(horseId)))
+    const keysByCollection = {
+      media: visitIds.map(getMediaGroupKey),
+      transcripts: [getTranscriptsKey(horseId)],
+      auditEntries: visitIds.map(getAuditEntriesKey)
+    }
+    for (const [collection, keys] of Object.entries(keysByCollection)) {
+      for (const record of await transaction.list(keys)) await removeTree(collection, record, shouldRemove)
+    }
+    for (const visitId of visitIds) await transaction.set(getTeamVisitIdsKey(horseId), visitId, null)
+  }
+
   async function removePurged (collection, tombstone) {
     const record = await findPurgedRecord(transaction, collection, tombstone)
     if (record !== undefined) await removeTree(collection, record, () => true)
@@ -66,7 +81,10 @@ export async function createRecordRemover (transaction, { files, userId }) {
   // The user keeps read access to their own visits. They stay stored, and hidden while the horse is missing.
   async function removeUnsharedHorse (horseId) {
     const isForeign = (record) => record.ownerId !== userId && record.horseOwnerId !== userId
-    await removeTree('horses', { id: horseId }, isForeign)
+    for (const visit of await readHorseVisits(transaction, horseId)) await removeTree('visits', visit, isForeign)
+    await removeOrphans(horseId, isForeign)
+    const horse = await readRecord(transaction, 'horses', { id: horseId })
+    if (horse !== undefined) await removeTree('horses', horse, isForeign)
   }
 
   return { removePurged, removeUnsharedHorse }

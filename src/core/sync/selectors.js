@@ -11,10 +11,10 @@ export const selectIsSyncing = (state) => state.sync.isPushing || state.sync.isP
 export const selectHasPullFailed = (state) => state.sync.pullErrorCode !== null
 
 // { id, name, ownerId, sharedHorseIds }, or null.
-export const selectTeam = (state) => selectAccount(state)?.team ?? null
+export const selectTeam = (state) => selectAccount(state).team ?? null
 
 // Whether this phone has finished one pull of every record.
-export const selectIsRestored = (state) => selectAccount(state)?.isRestored === true
+export const selectIsRestored = (state) => selectAccount(state).isRestored === true
 
 // { recordCount, fraction } while that first pull runs, or null.
 export const selectRestoreProgress = (state) => state.sync.restoreProgress
