@@ -4,7 +4,7 @@ const DEVELOPMENT_PATH_PATTERN = /^(dev|test|bench)\//
 
 // Absent from React Native 0.86 and its Hermes (250829098), and not polyfilled.
 const MISSING_API_PATTERNS = [
-  /\b(TextDecoder|structuredClone|DOMException|FinalizationRegistry)\(/,
+  /\b(structuredClone|DOMException|FinalizationRegistry)\(/,
   /\.(toSorted|throwIfAborted)\(/,
   /\b(Object|Map)\.groupBy\b/,
   /\bArray\.fromAsync\b/,

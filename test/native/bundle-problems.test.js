@@ -5,7 +5,7 @@ test.each(['dev/test-logins.js', 'test/support/records.js'])('refuses %s in a re
 })
 
 test.each([
-  'visits.toSorted(compareVisits)', 'new TextDecoder().decode(bytes)', 'horsesById.values().map(getName)'
+  'visits.toSorted(compareVisits)', 'structuredClone(visit)', 'horsesById.values().map(getName)'
 ])('refuses %s, which a phone cannot run', (content) => {
   expect(findBundleProblems([{ filePath: 'src/a.js', content }])).toEqual([expect.stringContaining('src/a.js uses')])
 })

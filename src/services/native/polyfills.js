@@ -4,3 +4,8 @@
 import 'react-native-get-random-values'
 // React Native's URLSearchParams cannot copy another instance, as react-router's setSearchParams does.
 import 'react-native-url-polyfill/auto'
+
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js'
+
+// mp4box decodes the text tags of a video, which every iPhone recording has.
+globalThis.TextDecoder ??= TextDecoder
