@@ -1,7 +1,7 @@
 // In-memory pictures for the media tests. An image file holds its size as text, such as '8000x6000'; any other
 // content is undecodable.
 
-import { getMediaKey, getMediaPath } from '#shared/media-files.js'
+import { getMediaKey, getMediaPath, listMediaVariants } from '#shared/media-files.js'
 
 import { hashBytes } from './memory-files.js'
 import { buildClient, buildHorse, buildMedia, buildVisit, USER_ID } from './record-builders.js'
@@ -49,7 +49,7 @@ export async function createMediaServices ({ media = [], visit, records, ...opti
     records: { clients: [buildClient()], horses: [buildHorse()], visits, media, ...records }, ...options
   })
   for (const item of media.filter(({ uploadState }) => uploadState === 'done')) {
-    for (const variant of ['thumbnail', 'original']) services.server.putObject(getMediaKey(item, variant), ORIGINAL_BYTES)
+    for (const variant of listMediaVariants(item)) services.server.putObject(getMediaKey(item, variant), ORIGINAL_BYTES)
   }
   return Object.assign(services, { images: createMemoryImages(services) })
 }

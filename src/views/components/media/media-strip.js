@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import CloudAlert from 'lucide-react-native/icons/cloud-alert'
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
-import PenLine from 'lucide-react-native/icons/pen-line'
 import { ActivityIndicator, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
@@ -69,17 +68,13 @@ function MediaTile ({ media, onOpen }) {
   return (
     <Touchable isFilled aria-label={name} onPress={() => onOpen(media)} style={styles.tile}>
       <MediaThumbnail media={media} size={TILE_SIZE} label={getTileLabel(media)}>
-        {(media.addedLater || media.kind === 'annotation') && (
-          <PictureLabel icon={media.kind === 'annotation' ? PenLine : null} style={styles.topLabel}>
-            {media.addedLater && 'Later'}
-          </PictureLabel>
-        )}
+        {media.addedLater && <PictureLabel style={styles.topLabel}>Added later</PictureLabel>}
         {uploadState !== 'done' && (
           <Icon
             icon={hasFailed ? CloudAlert : CloudUpload}
             size={16}
             color={hasFailed ? 'error' : 'warning'}
-            style={styles.badge}
+            style={[styles.badge, media.addedLater && styles.badgeUnderLabel]}
           />
         )}
         {uploadState === 'uploading' && <ProgressBar height={4} progress={progress} style={styles.progress} />}
@@ -96,5 +91,6 @@ const useStyles = createThemedStyles((colors) => ({
   savingTile: { justifyContent: 'center', backgroundColor: colors.surfaceMuted },
   topLabel: { top: 0, bottom: 'auto' },
   badge: { position: 'absolute', top: SPACING.xs, right: SPACING.xs, padding: 3, backgroundColor: colors.warningMuted },
+  badgeUnderLabel: { top: SPACING.xl },
   progress: { position: 'absolute', top: 0, left: 0, right: 0 }
 }))

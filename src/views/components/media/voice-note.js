@@ -9,7 +9,7 @@ import { useSelector } from 'react-redux'
 import { describeTranscriptStatus } from '#core/media/transcript-status.js'
 import { selectTranscript } from '#core/records/selectors.js'
 import { describeMedia } from '#shared/media-text.js'
-import { formatVisitTime } from '#shared/visit-text.js'
+import { formatVisitTime, joinParts } from '#shared/visit-text.js'
 import { SPACING } from '#styles/spacing.js'
 import { createThemedStyles } from '#styles/theme.js'
 import { IconButton } from '#views/components/icon-button.js'
@@ -29,7 +29,7 @@ export function VoiceNote ({ visit, media, isPlaying, onPlayingChange, onOpen })
   const styles = useStyles()
   const isTopPage = useIsTopPage()
   const transcript = useSelector((state) => selectTranscript(state, media.horseId, media.id))
-  const statusText = describeTranscriptStatus(transcript)
+  const statusText = joinParts([describeTranscriptStatus(transcript), media.addedLater && 'Added later'])
   // The player is mounted from the first tap on Play until the end, so that a pause keeps its position.
   const [isStarted, setIsStarted] = useState(false)
 
@@ -56,12 +56,11 @@ export function VoiceNote ({ visit, media, isPlaying, onPlayingChange, onOpen })
           onPress={togglePlaying}
         />
         <Touchable onPress={onOpen} style={styles.summary}>
-          <View style={styles.titles}>
-            <Text>{describeMedia(media)}</Text>
-            {statusText && <Text variant='mono' color='textSecondary'>{statusText}</Text>}
-            {media.addedLater && <Text variant='mono' color='textSecondary'>Added later</Text>}
+          <View style={styles.titleRow}>
+            <Text style={styles.title}>{describeMedia(media)}</Text>
+            <Text variant='mono' color='textSecondary'>{formatVisitTime(visit, media.capturedAt)}</Text>
           </View>
-          <Text variant='mono' color='textSecondary'>{formatVisitTime(visit, media.capturedAt)}</Text>
+          {statusText && <Text variant='mono' color='textSecondary'>{statusText}</Text>}
         </Touchable>
       </View>
       {isStarted && <AudioPlayer media={media} isPlaying={isPlaying} onStop={stop} />}
@@ -99,15 +98,8 @@ function AudioPlayer ({ media, isPlaying, onStop }) {
 const useStyles = createThemedStyles((colors) => ({
   note: { marginTop: 10, borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
   header: { flexDirection: 'row', alignItems: 'center' },
-  summary: {
-    flex: 1,
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.sm,
-    paddingRight: SPACING.md
-  },
-  titles: { flex: 1 },
+  summary: { flex: 1, minHeight: 56, justifyContent: 'center', paddingVertical: SPACING.sm, paddingRight: SPACING.md },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
   transcript: { padding: SPACING.md, paddingTop: SPACING.xs }
 }))

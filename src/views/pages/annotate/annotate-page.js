@@ -117,7 +117,7 @@ function AnnotationEditor ({ visit, photo }) {
 
   return (
     <MediaLayout title={TITLE} subtitle='The original is kept' banner={banner} footer={footer}>
-      <View onLayout={handleLayout} style={[styles.stage, isSaving && styles.locked]}>
+      <View testID='stage' onLayout={handleLayout} style={[styles.stage, isSaving && styles.locked]}>
         {!file.uri && <MediaPicture media={photo} />}
         {file.uri && frame && (
           <DrawingCanvas
