@@ -3,8 +3,8 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 import { selectUserId } from '#core/auth/selectors.js'
 import { sortByName } from '#core/clients/client-entries.js'
 import {
-  selectClientById, selectClients, selectHorseById, selectHorses, selectHorseVisits, selectRecentVisits,
-  selectVisitMedia, selectVisitsByHorseId
+  selectAreVisitDetailsLoaded, selectClientById, selectClients, selectHorseById, selectHorses, selectHorseVisits,
+  selectRecentVisits, selectVisitMedia, selectVisitsByHorseId
 } from '#core/records/selectors.js'
 import { sortVisitsChronologically } from '#shared/visit-order.js'
 import { getVisitStatus } from '#shared/visit-status.js'
@@ -36,6 +36,11 @@ export const selectHorseTimeline = createSelector([selectHorseVisits], (visits) 
 // Returns a new array on every call: compare it with shallowEqual.
 export function selectHorseMedia (state, horseId) {
   return selectHorseVisits(state, horseId).flatMap((visit) => selectVisitMedia(state, visit.id))
+}
+
+export function selectIsHorseMediaLoaded (state, horseId) {
+  return selectHorseVisits(state, horseId)
+    .every(({ id, hasMedia }) => !hasMedia || selectAreVisitDetailsLoaded(state, id))
 }
 
 export const selectOwnRecentVisits = createSelector([selectRecentVisits, selectUserId], (visits, userId) => (

@@ -1,3 +1,4 @@
+import { BUILT_IN_OPTIONS, listQuickOptions } from '#core/conditions/condition-options.js'
 import { findRecurringConditions } from '#core/conditions/recurring-conditions.js'
 import { addCondition, removeCondition, toggleHoofCondition } from '#core/conditions/visit-conditions.js'
 
@@ -52,5 +53,18 @@ describe('conditions on a visit', () => {
   test('toggling a condition that the hoof has takes it off that hoof only', () => {
     const visit = buildVisit({ lfConditionIds: ['thrush'], rfConditionIds: ['thrush'] })
     expect(toggleHoofCondition(visit, THRUSH, 'RF')).toEqual({ rfConditionIds: [] })
+  })
+})
+
+describe('quick options', () => {
+  const listLabels = (...visits) => listQuickOptions(BUILT_IN_OPTIONS, ...visits).map(({ label }) => label)
+
+  test('the last visit’s conditions come first', () => {
+    expect(listLabels(buildVisit(), buildVisit({ rhConditionIds: ['corn'] })))
+      .toEqual(['Corn', 'Thrush', 'Lameness', 'Cracks', 'Bruising'])
+  })
+
+  test('recording a condition moves no other option', () => {
+    expect(listLabels(buildVisit({ conditionIds: ['heat', 'abscess'] }))).toEqual([...listLabels(buildVisit()), 'Heat'])
   })
 })

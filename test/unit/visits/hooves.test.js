@@ -1,4 +1,7 @@
-import { groupPhotosByView, listHoofPhotos, listHoofVisits, listMeasurements } from '#core/hooves/hoof-history.js'
+import { scalePoints } from '#core/hooves/chart-scale.js'
+import {
+  groupPhotosByView, listHoofPhotos, listHoofVisits, listMeasurements, pickPhotoPair
+} from '#core/hooves/hoof-history.js'
 import { TOE_LENGTH_SCHEMAS } from '#core/hooves/toe-length.js'
 import { formatToeLength } from '#shared/measurements.js'
 
@@ -56,4 +59,39 @@ test('a toe length out of range is refused with the range in the typed unit', ()
 
 test.each(['0.99', '7.87'])('the limit of %s in is a valid length in millimetres', (text) => {
   expect(TOE_LENGTH_SCHEMAS.mm.safeParse(TOE_LENGTH_SCHEMAS.in.parse(text)).success).toBe(true)
+})
+
+describe('the compared pair', () => {
+  const photos = listHoofPhotos(visits, [
+    buildPhoto('january-2', january, { capturedAt: 2 }),
+    buildPhoto('january-1', january, { capturedAt: 1 }),
+    buildPhoto('december', december),
+    buildPhoto('october', october)
+  ], 'LF')
+
+  test.each([
+    ['starts as the newest photos of the last two visits', [], ['december', 'january-2']],
+    ['sets one picked photo beside the newest', ['october'], ['october', 'january-2']],
+    ['holds the last two picks, oldest first', ['december', 'october', 'january-1'], ['october', 'december']],
+    ['ignores a pick that has been deleted', ['deleted'], ['december', 'january-2']]
+  ])('%s', (_, pickedIds, expectedIds) => {
+    expect(listMediaIds(pickPhotoPair(photos, pickedIds))).toEqual(expectedIds)
+  })
+})
+
+describe('the chart scale', () => {
+  const buildPoints = (valuesByDate) => Object.entries(valuesByDate).map(([date, value]) => ({ date, value }))
+
+  test('spaces points by time, not by count', () => {
+    const { positions } = scalePoints(buildPoints({ '2027-01-01': 50, '2027-01-02': 51, '2027-01-05': 52 }), 6)
+    expect(positions.map(({ x }) => x)).toEqual([0, 0.25, 1])
+  })
+
+  test('covers at least minSpan when the value never changes', () => {
+    expect(scalePoints(buildPoints({ '2027-01-01': 52, '2027-02-01': 52 }), 6)).toMatchObject({ min: 49, max: 55 })
+  })
+
+  test('widens to whole numbers that hold every value', () => {
+    expect(scalePoints(buildPoints({ '2027-01-01': 44.5, '2027-02-01': 58 }), 6)).toMatchObject({ min: 44, max: 58 })
+  })
 })

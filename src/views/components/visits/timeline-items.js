@@ -6,7 +6,8 @@ export function buildTimelineItems (visits) {
   const visitsByYear = new Map()
   for (const visit of visits) {
     const year = getVisitDate(visit).slice(0, 4)
-    visitsByYear.set(year, [...visitsByYear.get(year) ?? [], visit])
+    if (!visitsByYear.has(year)) visitsByYear.set(year, [])
+    visitsByYear.get(year).push(visit)
   }
   return [...visitsByYear].flatMap(([year, yearVisits]) => [
     { type: 'year', key: year, year, visitCount: yearVisits.length },

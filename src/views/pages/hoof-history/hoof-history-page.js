@@ -5,7 +5,7 @@ import { useNavigate, useParams } from 'react-router-native'
 
 import { listHoofPhotos, listHoofVisits } from '#core/hooves/hoof-history.js'
 import { selectHorseById } from '#core/records/selectors.js'
-import { selectHorseTimeline } from '#core/visits/selectors.js'
+import { selectHorseTimeline, selectIsHorseMediaLoaded } from '#core/visits/selectors.js'
 import { HOOF_LABELS, HOOF_POSITIONS } from '#shared/vocabulary.js'
 import { PAGE_PADDING } from '#styles/spacing.js'
 import { EmptyState } from '#views/components/empty-state.js'
@@ -28,7 +28,6 @@ export function HoofHistoryPage () {
   const navigate = useNavigate()
   const { horseId, hoofPosition } = useParams()
   const horse = useSelector((state) => selectHorseById(state, horseId))
-  const isLoaded = useIsHorseLoaded(horseId)
   if (!horse || !HOOF_POSITIONS.includes(hoofPosition)) return <MissingRecordPage recordName='horse' />
 
   function switchHoof (nextPosition) {
@@ -37,22 +36,22 @@ export function HoofHistoryPage () {
 
   return (
     <PageLayout title={HOOF_LABELS[hoofPosition]} subtitle={horse.name} isScrollable={false}>
-      <View style={styles.switcher}>
-        <HoofSwitcher hoofPosition={hoofPosition} onChange={switchHoof} />
-        {!isLoaded && <SkeletonRows />}
-      </View>
-      {isLoaded && <HoofHistory key={hoofPosition} horse={horse} hoofPosition={hoofPosition} />}
+      <View style={styles.padded}><HoofSwitcher hoofPosition={hoofPosition} onChange={switchHoof} /></View>
+      <HoofHistory key={hoofPosition} horse={horse} hoofPosition={hoofPosition} />
     </PageLayout>
   )
 }
 
 function HoofHistory ({ horse, hoofPosition }) {
   const openVisit = useStartVisit()
+  const areVisitsLoaded = useIsHorseLoaded(horse.id)
   const visits = useSelector((state) => selectHorseTimeline(state, horse.id))
   const horseMedia = useHorseMedia(horse.id)
+  const isMediaLoaded = useSelector((state) => selectIsHorseMediaLoaded(state, horse.id))
   const photos = useMemo(() => listHoofPhotos(visits, horseMedia, hoofPosition), [hoofPosition, horseMedia, visits])
   const items = useMemo(() => buildTimelineItems(listHoofVisits(visits, hoofPosition)), [hoofPosition, visits])
 
+  if (!areVisitsLoaded || !isMediaLoaded) return <SkeletonRows style={styles.padded} />
   if (photos.length === 0 && items.length === 0) {
     return (
       <EmptyState
@@ -87,5 +86,5 @@ function HoofHistory ({ horse, hoofPosition }) {
 }
 
 const styles = StyleSheet.create({
-  switcher: { paddingHorizontal: PAGE_PADDING, paddingTop: PAGE_PADDING }
+  padded: { paddingHorizontal: PAGE_PADDING, paddingTop: PAGE_PADDING }
 })

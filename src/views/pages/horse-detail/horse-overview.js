@@ -21,7 +21,7 @@ import { buildPath, PATHS } from '#views/paths.js'
 
 import { HoofTiles } from './hoof-tiles.js'
 
-const MAX_TAG_COUNT = 6
+const MAX_TAG_COUNT = 5
 
 // visits is newest first, and complete once isLoaded.
 export function HorseOverview ({ horse, visits, isLoaded }) {
@@ -36,7 +36,7 @@ export function HorseOverview ({ horse, visits, isLoaded }) {
         <Banner isInset tone='info' icon={Users}>Shared with you by your team. You can add your own visits.</Banner>
       )}
       {horse.archivedAt !== null && (
-        <Banner isInset tone='info' icon={Archive}>Archived. Off the due list, with its history kept.</Banner>
+        <Banner isInset tone='info' icon={Archive}>Archived, so it’s off the due list.</Banner>
       )}
       <View style={styles.facts}>
         {description !== null && <Text variant='detail' color='textSecondary'>{description}</Text>}
@@ -96,8 +96,8 @@ function RecurringNotice ({ visits }) {
 const styles = StyleSheet.create({
   overview: { gap: SPACING.lg, paddingTop: SPACING.lg },
   facts: { gap: SPACING.sm },
-  tagRow: { flexDirection: 'row', gap: SPACING.sm },
-  tags: { flex: 1 },
+  tagRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
+  tags: { maxWidth: '100%' },
   cycle: { paddingVertical: 3 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   compareButton: { flexGrow: 100 },

@@ -114,7 +114,7 @@ function AddButtons () {
     variant: 'secondary',
     icon: Plus,
     style: styles.button,
-    onPress: () => navigate(buildPath(pattern, {}, { then: 'visit' }), { replace: true })
+    onPress: () => navigate(buildPath(pattern, {}, { then: 'visit' }))
   })
 
   return (
@@ -128,5 +128,5 @@ function AddButtons () {
 const styles = StyleSheet.create({
   search: { marginHorizontal: PAGE_PADDING, marginTop: PAGE_PADDING, marginBottom: SPACING.xs },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 }
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm }
 })

@@ -1,10 +1,10 @@
 import { useMemo } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectHorseSummaries, selectRecentVisits } from '#core/records/selectors.js'
 import { syncNow } from '#core/sync/commands.js'
-import { selectIsRestored, selectRestoreProgress } from '#core/sync/selectors.js'
+import { selectIsRestored } from '#core/sync/selectors.js'
 import { groupDueHorses } from '#core/visits/due-list.js'
 import { selectHorseEntries } from '#core/visits/selectors.js'
 import { partitionTodayVisits } from '#core/visits/today.js'
@@ -14,6 +14,7 @@ import { joinParts } from '#shared/visit-text.js'
 import { SPACING } from '#styles/spacing.js'
 import { EmptyState } from '#views/components/empty-state.js'
 import { PageList } from '#views/components/page-list.js'
+import { RestoreProgress } from '#views/components/restore-progress.js'
 import { SectionLabel } from '#views/components/section-label.js'
 import { SkeletonRows } from '#views/components/skeleton-rows.js'
 import { Text } from '#views/components/text.js'
@@ -56,19 +57,19 @@ export function TodayList () {
       renderItem={renderItem}
       refreshControl={refreshControl}
       ListHeaderComponent={(
-        <Text variant='mono' color='textSecondary' style={styles.date}>
-          {joinParts([formatCalendarDate(today, 'EEEE d MMMM'), visitCount > 0 && formatCount(visitCount, 'visit')])}
-        </Text>
+        <View style={styles.header}>
+          <Text variant='mono' color='textSecondary'>
+            {joinParts([formatCalendarDate(today, 'EEEE d MMMM'), visitCount > 0 && formatCount(visitCount, 'visit')])}
+          </Text>
+          {!isRestored && <><Text variant='name'>Fetching your records</Text><RestoreProgress /></>}
+        </View>
       )}
-      ListEmptyComponent={EmptyToday}
+      ListEmptyComponent={isRestored ? NoVisits : SkeletonRows}
     />
   )
 }
 
-function EmptyToday () {
-  const isRestoring = useSelector((state) => selectRestoreProgress(state) !== null)
-  if (isRestoring) return <SkeletonRows style={styles.skeleton} />
-
+function NoVisits () {
   return (
     <EmptyState
       title='No visits yet today'
@@ -79,7 +80,6 @@ function EmptyToday () {
 }
 
 const styles = StyleSheet.create({
-  date: { paddingTop: SPACING.lg },
-  skeleton: { paddingTop: SPACING.sm },
+  header: { gap: SPACING.md, paddingTop: SPACING.lg },
   empty: { paddingTop: SPACING.xxl }
 })

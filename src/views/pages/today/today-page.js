@@ -3,14 +3,12 @@ import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
 import { selectClients, selectHorses } from '#core/records/selectors.js'
-import { selectIsRestored } from '#core/sync/selectors.js'
 import { Button } from '#views/components/button.js'
 import { FirstClientPrompt } from '#views/components/first-client-prompt.js'
 import { InvitationBanner } from '#views/components/teams/invitation-banner.js'
 import { TabLayout } from '#views/layouts/tab-layout.js'
 import { PATHS } from '#views/paths.js'
 
-import { RestoreStatus } from './restore-status.js'
 import { TodayList } from './today-list.js'
 import { UnsentBanner } from './unsent-banner.js'
 
@@ -19,17 +17,15 @@ const selectHasRecords = (state) => selectClients(state).length > 0 || selectHor
 export function TodayPage () {
   const navigate = useNavigate()
   const hasRecords = useSelector(selectHasRecords)
-  const isRestored = useSelector(selectIsRestored)
-  const isFirstRun = isRestored && !hasRecords
 
   return (
     <TabLayout
       title='Today'
       isScrollable={false}
-      banner={<><RestoreStatus /><UnsentBanner /><InvitationBanner /></>}
-      footer={!isFirstRun && <Button label='New visit' icon={Plus} onPress={() => navigate(PATHS.pickHorse)} />}
+      banner={<><UnsentBanner /><InvitationBanner /></>}
+      footer={hasRecords && <Button label='New visit' icon={Plus} onPress={() => navigate(PATHS.pickHorse)} />}
     >
-      {isFirstRun ? <FirstClientPrompt /> : <TodayList />}
+      {hasRecords ? <TodayList /> : <FirstClientPrompt />}
     </TabLayout>
   )
 }
