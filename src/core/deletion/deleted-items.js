@@ -53,13 +53,14 @@ export function listDeletedItems ({ clients, horses, visitsByHorseId, media, use
   }
 
   function buildHorseItem (horse) {
-    const clientName = clientsById.get(horse.clientId).name
+    const deletedAncestorName = getDeletedClientName(horse)
+    const clientName = deletedAncestorName === null && clientsById.get(horse.clientId).name
     return {
       collection: 'horses',
       record: horse,
       title: horse.name,
       subtitle: joinParts(['Horse', clientName, describeCount(countVisits([horse]), 'visit')]),
-      deletedAncestorName: getDeletedClientName(horse)
+      deletedAncestorName
     }
   }
 
@@ -81,7 +82,7 @@ export function listDeletedItems ({ clients, horses, visitsByHorseId, media, use
     return [{
       collection: 'media',
       record,
-      title: describeMedia(record),
+      title: describeMedia({ ...record, hoofView: null }),
       subtitle: joinParts([horse.name, formatVisitDate(visit)]),
       deletedAncestorName: getDeletedAncestorName(horse) ?? (isDeleted(visit) ? 'the visit' : null)
     }]
@@ -101,4 +102,17 @@ export function listDeletedItems ({ clients, horses, visitsByHorseId, media, use
 export function countDaysLeft (record, now) {
   const purgeTime = Math.max(record.deletedAt, record.syncedAt ?? 0) + DELETION_RETENTION_MS
   return Math.ceil(Math.min(Math.max(purgeTime - now, 0), DELETION_RETENTION_MS) / DAY_MS)
+}
+
+// Returns [{ dayCount, items }], the most days first.
+export function groupByDaysLeft (items, now) {
+  const itemsByDayCount = new Map()
+  for (const item of items) {
+    const dayCount = countDaysLeft(item.record, now)
+    if (!itemsByDayCount.has(dayCount)) itemsByDayCount.set(dayCount, [])
+    itemsByDayCount.get(dayCount).push(item)
+  }
+  return [...itemsByDayCount]
+    .map(([dayCount, groupItems]) => ({ dayCount, items: groupItems }))
+    .sort((first, second) => second.dayCount - first.dayCount)
 }

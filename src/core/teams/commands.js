@@ -13,7 +13,7 @@ import { receivedInvitationsLoaded, rosterLoaded } from './slice.js'
 // For functions that rewrite every record of the horses whose sharing changes.
 const LONG_CALL_OPTIONS = { timeoutMs: 5 * MINUTE_MS }
 
-export const loadReceivedInvitations = () => async (dispatch, getState, { teamDirectory }) => {
+const loadReceivedInvitations = () => async (dispatch, getState, { teamDirectory }) => {
   const { email } = selectUser(getState())
   const invitations = await withTimeout(teamDirectory.listReceivedInvitations(email))
   // A response that arrives after sign-out must not reach the next account.

@@ -2,7 +2,7 @@
 
 const PAGE_SIZE = 2
 
-// Returns a context with small pages, in which every transaction or batch after the first commitCount fails.
+// Returns a context in which every transaction or batch after the first commitCount fails.
 export function interruptAfter (context, commitCount) {
   let remainingCount = commitCount
   const guard = (commit) => (...args) => {
@@ -19,14 +19,15 @@ export function interruptAfter (context, commitCount) {
       return Object.assign(batch, { commit: guard(batch.commit.bind(batch)) })
     }
   }
-  return { ...context, firestore, pageSize: PAGE_SIZE }
+  return { ...context, firestore }
 }
 
-// Runs job until it completes, letting each run commit once more than the last. Resolves the number of interruptions.
+// Runs job with small pages until it completes, letting each run commit once more than the last. Resolves the number of
+// interruptions.
 export async function runWithInterruptions (context, job) {
   for (let commitCount = 1; ; commitCount++) {
     try {
-      await job(interruptAfter(context, commitCount))
+      await job(interruptAfter({ ...context, pageSize: PAGE_SIZE }, commitCount))
       return commitCount - 1
     } catch (error) {
       if (!error.message.includes('Interrupted')) throw error

@@ -1,4 +1,4 @@
-import { countDaysLeft, listDeletedItems } from '#core/deletion/deleted-items.js'
+import { countDaysLeft, groupByDaysLeft, listDeletedItems } from '#core/deletion/deleted-items.js'
 import { DAY_MS } from '#shared/limits.js'
 
 import { buildClient, buildHorse, buildMedia, buildVisit, USER_ID } from '../../support/record-builders.js'
@@ -71,4 +71,13 @@ test.each([
   ['a deletion stamped in the future', { deletedAt: 400 * DAY_MS, syncedAt: null }, 30]
 ])('countDaysLeft of %s', (title, record, expected) => {
   expect(countDaysLeft(record, 50 * DAY_MS)).toBe(expected)
+})
+
+test('groupByDaysLeft puts the group with the most days first', () => {
+  const items = [10, 25, 10].map((dayIndex) => ({ record: { deletedAt: dayIndex * DAY_MS, syncedAt: null } }))
+
+  expect(groupByDaysLeft(items, 30 * DAY_MS)).toEqual([
+    { dayCount: 25, items: [items[1]] },
+    { dayCount: 10, items: [items[0], items[2]] }
+  ])
 })

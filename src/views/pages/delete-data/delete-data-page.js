@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import Download from 'lucide-react-native/icons/download'
-import Trash from 'lucide-react-native/icons/trash-2'
+import Trash from 'lucide-react-native/icons/trash'
 import { useForm } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
@@ -16,7 +16,6 @@ import { FormTextField } from '#views/components/form-text-field.js'
 import { OfflineBanner } from '#views/components/offline-banner.js'
 import { SectionLabel } from '#views/components/section-label.js'
 import { Text } from '#views/components/text.js'
-import { useToast } from '#views/hooks/use-toast.js'
 import { PageLayout } from '#views/layouts/page-layout.js'
 import { PATHS } from '#views/paths.js'
 
@@ -25,7 +24,6 @@ import { DeletionSummary } from './deletion-summary.js'
 export function DeleteDataPage () {
   const dispatch = useDispatch()
   const navigate = useNavigate()
-  const showToast = useToast()
   const isOnline = useSelector(selectIsOnline)
   const { control, formState: { errors }, handleSubmit, setError } = useForm({
     resolver: zodResolver(deletionSchema), defaultValues: { confirmation: '' }
@@ -34,7 +32,6 @@ export function DeleteDataPage () {
   const submit = handleSubmit(async (values) => {
     try {
       await dispatch(deleteMyData(values))
-      showToast({ message: 'Your account is closed and your data is being deleted.' })
     } catch (error) {
       setError('root', { message: error.message })
     }

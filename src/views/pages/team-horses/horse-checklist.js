@@ -60,7 +60,7 @@ export function HorseChecklist ({ entries, selection }) {
         Teammates see a shared horse’s whole history and notes. Of the client, they see only the name and yard.
       </Text>
       <SearchField value={query} onChangeText={setQuery} placeholder='Horse, client or yard' />
-      <SectionLabel label='Your horses' detail={`${selectedCount} of ${entries.length}`} style={styles.label} />
+      <SectionLabel label='Your horses' detail={`${selectedCount} of ${entries.length}`} isAboveRows />
       {visibleEntries.length > 1 && (
         <SelectAllRow
           label={hasQuery ? `All ${visibleEntries.length} found` : 'All horses'}
@@ -87,7 +87,6 @@ export function HorseChecklist ({ entries, selection }) {
 
 const useStyles = createThemedStyles((colors) => ({
   introduction: { marginVertical: PAGE_PADDING },
-  label: { marginBottom: 0 },
   row: { paddingVertical: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
   text: { flex: 1, gap: 2 }
 }))

@@ -1,15 +1,18 @@
 import UserMinus from 'lucide-react-native/icons/user-minus'
 import { useState } from 'react'
+import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectUser } from '#core/auth/selectors.js'
 import { selectIsOnline } from '#core/sync/selectors.js'
 import { removeMember } from '#core/teams/commands.js'
 import { getMemberName, selectIsTeamOwner } from '#core/teams/selectors.js'
+import { SPACING } from '#styles/spacing.js'
 import { IconButton } from '#views/components/icon-button.js'
 import { Initials } from '#views/components/initials.js'
 import { ListRow } from '#views/components/list-row.js'
 import { useTeamCommand } from '#views/components/teams/use-team-command.js'
+import { Text } from '#views/components/text.js'
 import { useConfirm } from '#views/hooks/use-confirm.js'
 
 export function MemberRow ({ member, hasDivider }) {
@@ -39,12 +42,23 @@ export function MemberRow ({ member, hasDivider }) {
     <ListRow
       leading={<Initials name={name} />}
       title={isSelf ? `${name} (you)` : name}
-      subtitle={isRemoving ? 'Removing…' : member.email}
       detail={member.role === 'owner' && 'Owner'}
       hasDivider={hasDivider}
       trailing={canRemove && (
-        <IconButton icon={UserMinus} label={`Remove ${name}`} isDisabled={!isOnline || isRemoving} onPress={remove} />
+        <IconButton
+          icon={UserMinus}
+          label={`Remove ${name}`}
+          isDisabled={!isOnline || isRemoving}
+          onPress={remove}
+          style={styles.remove}
+        />
       )}
-    />
+    >
+      <Text variant='detail' color='textSecondary' numberOfLines={1}>{isRemoving ? 'Removing…' : member.email}</Text>
+    </ListRow>
   )
 }
+
+const styles = StyleSheet.create({
+  remove: { marginRight: -SPACING.md }
+})

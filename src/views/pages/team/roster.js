@@ -14,7 +14,7 @@ export function Roster ({ isLoading }) {
   if (!roster) {
     return (
       <>
-        <SectionLabel label='Farriers' />
+        <SectionLabel label='Farriers' isAboveRows={isLoading} />
         {isLoading
           ? <SkeletonRows rowCount={2} />
           : <Text color='textSecondary'>This list needs signal. Shared horses work without it.</Text>}
@@ -25,11 +25,11 @@ export function Roster ({ isLoading }) {
   const { members, invitations } = roster
   return (
     <>
-      <SectionLabel label='Farriers' detail={members.length} />
+      <SectionLabel label='Farriers' detail={members.length} isAboveRows />
       {members.map((member, index) => (
         <MemberRow key={member.userId} member={member} hasDivider={index < members.length - 1} />
       ))}
-      {invitations.length > 0 && <SectionLabel label='Invited' detail={invitations.length} />}
+      {invitations.length > 0 && <SectionLabel label='Invited' detail={invitations.length} isAboveRows />}
       {invitations.map((invitation, index) => (
         <SentInvitationRow key={invitation.id} invitation={invitation} hasDivider={index < invitations.length - 1} />
       ))}

@@ -14,7 +14,7 @@ export function SharingSummary () {
 
   return (
     <>
-      <SectionLabel label='Horses' />
+      <SectionLabel label='Horses' isAboveRows />
       <ListRow
         title='Your horses'
         subtitle={sharedCount > 0 ? `${sharedCount} of ${ownCount} shared with the team` : 'Choose which to share'}

@@ -9,6 +9,7 @@ import { Banner } from '#views/components/banner.js'
 import { EmptyState } from '#views/components/empty-state.js'
 import { OfflineBanner } from '#views/components/offline-banner.js'
 import { SectionLabel } from '#views/components/section-label.js'
+import { useTeamDirectory } from '#views/components/teams/use-team-directory.js'
 import { Text } from '#views/components/text.js'
 import { PageLayout } from '#views/layouts/page-layout.js'
 
@@ -18,7 +19,6 @@ import { LeaveTeamButton } from './leave-team-button.js'
 import { ReceivedInvitations } from './received-invitations.js'
 import { Roster } from './roster.js'
 import { SharingSummary } from './sharing-summary.js'
-import { useTeamDirectory } from './use-team-directory.js'
 
 export function TeamPage () {
   const team = useSelector(selectTeam)
@@ -29,7 +29,7 @@ export function TeamPage () {
 
   const banner = (
     <>
-      <OfflineBanner>No signal. Team changes need a connection.</OfflineBanner>
+      <OfflineBanner>No signal. You can’t change the team for now.</OfflineBanner>
       {hasFailed && (
         <Banner tone='error' actionLabel='Try again' onAction={reload}>
           {team ? 'The team couldn’t be loaded.' : 'Invitations couldn’t be checked.'} Your records are safe.
@@ -38,15 +38,11 @@ export function TeamPage () {
     </>
   )
 
+  const pageProps = { title: 'Team', banner, onRefresh: reload, contentStyle: styles.content }
+
   if (team) {
     return (
-      <PageLayout
-        title='Team'
-        subtitle={team.name}
-        banner={banner}
-        footer={isOwner && <InviteButton />}
-        onRefresh={reload}
-      >
+      <PageLayout {...pageProps} subtitle={team.name} footer={isOwner && <InviteButton />}>
         <SharingSummary />
         <Roster isLoading={isOnline && !hasFailed} />
         <ReceivedInvitations />
@@ -57,7 +53,7 @@ export function TeamPage () {
 
   if (hasInvitations) {
     return (
-      <PageLayout title='Team' banner={banner} onRefresh={reload}>
+      <PageLayout {...pageProps}>
         <ReceivedInvitations />
         <SectionLabel label='Or start your own' />
         <Text color='textSecondary'>You can be in one team at a time.</Text>
@@ -67,7 +63,7 @@ export function TeamPage () {
   }
 
   return (
-    <PageLayout title='Team' banner={banner} isScrollable={false}>
+    <PageLayout {...pageProps}>
       <EmptyState
         icon={Users}
         title='Work as a team'
@@ -83,6 +79,7 @@ export function TeamPage () {
 }
 
 const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
   create: { marginTop: SPACING.md },
   leave: { marginTop: SPACING.xl }
 })

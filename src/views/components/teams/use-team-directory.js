@@ -3,10 +3,13 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectIsOnline, selectTeam } from '#core/sync/selectors.js'
 import { loadTeamDirectory } from '#core/teams/commands.js'
+import { useServices } from '#views/hooks/use-services.js'
 
-// Loads the members and invitations when the page opens, the signal returns or the team changes.
+// Loads the members and invitations when the page opens, the signal returns, the app returns to the foreground
+// or the team changes.
 export function useTeamDirectory () {
   const dispatch = useDispatch()
+  const { appState } = useServices()
   const isOnline = useSelector(selectIsOnline)
   const teamId = useSelector(selectTeam)?.id
   const [hasFailed, setHasFailed] = useState(false)
@@ -16,9 +19,10 @@ export function useTeamDirectory () {
     await dispatch(loadTeamDirectory()).catch(() => setHasFailed(true))
   }, [dispatch])
 
+  // subscribe also calls its listener at once.
   useEffect(() => {
-    if (isOnline) reload()
-  }, [isOnline, teamId, reload])
+    if (isOnline) return appState.subscribe(({ isForeground }) => isForeground && reload())
+  }, [appState, isOnline, teamId, reload])
 
   return { hasFailed: hasFailed && isOnline, reload }
 }
