@@ -13,6 +13,9 @@ import { IconButton } from './icon-button.js'
 import { Text } from './text.js'
 import { Touchable } from './touchable.js'
 
+const ICON_SIZE = 20
+const ICON_GAP = 10
+
 const TONES = {
   warning: { color: 'warning', background: 'warningMuted', defaultIcon: TriangleAlert },
   error: { color: 'error', background: 'accentMuted', defaultIcon: CircleAlert },
@@ -29,7 +32,7 @@ export function Banner ({ tone = 'warning', icon, actionLabel, onAction, onDismi
     <View style={[styles.banner, isInset && styles.inset, { backgroundColor: colors[background] }, style]}>
       <View style={styles.content}>
         <View accessible role={tone === 'error' ? 'alert' : 'status'} aria-live='polite' style={styles.message}>
-          <Icon icon={icon ?? defaultIcon} size={20} color={color} />
+          <Icon icon={icon ?? defaultIcon} size={ICON_SIZE} color={color} />
           <Text variant='detail' color={color} style={styles.text}>{children}</Text>
         </View>
         {Boolean(actionLabel) && (
@@ -48,10 +51,16 @@ export function Banner ({ tone = 'warning', icon, actionLabel, onAction, onDismi
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', paddingHorizontal: PAGE_PADDING },
   inset: { paddingHorizontal: SPACING.md },
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: SPACING.md },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, flexDirection: 'row', gap: 10, paddingVertical: SPACING.md },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, paddingVertical: SPACING.md },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, flexDirection: 'row', gap: ICON_GAP },
   text: { flex: 1 },
-  action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
+  // Beside the text or, when wrapped, aligned under it. The touch target overlaps the banner's padding.
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    marginVertical: (ICON_SIZE - MIN_TOUCH_SIZE) / 2,
+    paddingLeft: ICON_SIZE + ICON_GAP
+  },
   actionLabel: { textDecorationLine: 'underline' },
-  dismiss: { marginRight: -SPACING.md }
+  dismiss: { marginTop: -2, marginRight: -SPACING.md }
 })

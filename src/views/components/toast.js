@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x'
 import { useContext } from 'react'
 import { View } from 'react-native'
 
-import { MAIN_ACTION_HEIGHT, MIN_TOUCH_SIZE, PAGE_PADDING, SPACING } from '#styles/spacing.js'
+import { MAIN_ACTION_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '#styles/spacing.js'
 import { createThemedStyles, TOAST_SHADOW } from '#styles/theme.js'
 import { CurrentToastContext } from '#views/contexts/toast-context.js'
 import { useIsTopPage } from '#views/hooks/use-is-top-page.js'
@@ -49,10 +49,6 @@ export function Toast () {
 
 const useStyles = createThemedStyles((colors) => ({
   toast: {
-    position: 'absolute',
-    left: PAGE_PADDING,
-    right: PAGE_PADDING,
-    bottom: SPACING.md,
     minHeight: MAIN_ACTION_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 // The frame of every screen: safe areas, status bar, body, toast, and a footer that stays above the keyboard.
 
 import { useState } from 'react'
-import { StatusBar, StyleSheet, View } from 'react-native'
+import { StatusBar, View } from 'react-native'
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -54,7 +54,7 @@ export function Screen ({
           </KeyboardAwareScrollView>
         )}
         {!isScrollable && children}
-        <KeyboardStickyView {...stickyProps} style={[StyleSheet.absoluteFill, styles.toastLayer]}>
+        <KeyboardStickyView {...stickyProps} style={styles.toastLayer}>
           <Toast />
         </KeyboardStickyView>
       </KeyboardAvoidingView>
@@ -76,7 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   content: { flexGrow: 1, padding: PAGE_PADDING },
-  toastLayer: { pointerEvents: 'box-none' },
+  toastLayer: { position: 'absolute', left: PAGE_PADDING, right: PAGE_PADDING, bottom: SPACING.md },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: PAGE_PADDING,

@@ -30,7 +30,7 @@ function showTab (stack, { route, location }) {
 }
 
 function openLocation (stack, { sourceId, route, location, isReplacing }) {
-  const source = [...stack.tabs, ...stack.pages].find((entry) => entry.id === sourceId)
+  const source = [...stack.tabs, ...stack.pages].find((entry) => entry.id === sourceId && !entry.exit)
   if (source?.location.pathname === location.pathname || (isReplacing && source?.route === route)) {
     const tabs = updateLocation(stack.tabs, sourceId, location)
     return { ...stack, tabs, pages: updateLocation(stack.pages, sourceId, location) }
@@ -44,7 +44,7 @@ function openLocation (stack, { sourceId, route, location, isReplacing }) {
     return { ...stack, pages: closePagesFrom(pages, openIndex + 1) }
   }
 
-  const pages = stack.pages.map((page) => isReplacing && page.id === sourceId ? { ...page, exit: 'hold' } : page)
+  const pages = stack.pages.map((page) => isReplacing && page === source ? { ...page, exit: 'hold' } : page)
   return { ...stack, pages: [...pages, { id: stack.nextId, route, location }], nextId: stack.nextId + 1 }
 }
 

@@ -63,6 +63,14 @@ test('ignores a second close from a page that is closing', () => {
   expect(listOpenPaths([action, action].reduce(reduceStack, stack))).toEqual(['/horse'])
 })
 
+test('reopens a page from the copy that is closing', () => {
+  const stack = buildStack('/visit')
+  const sourceId = getTopEntryId(stack)
+  const closedStack = reduceStack(stack, { type: 'close', sourceId, pageCount: 1 })
+
+  expect(listOpenPaths(openPath(closedStack, '/visit', { sourceId }))).toEqual(['/visit'])
+})
+
 test('stops at the tab when pageCount exceeds the open pages', () => {
   const stack = buildStack('/horse')
 

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
-import { useDispatch } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
 import { requestSignInCode } from '#core/auth/commands.js'
+import { selectIsAccountDeleted } from '#core/auth/selectors.js'
 import { requestCodeSchema, SIGN_IN_CODE_LENGTH } from '#shared/sign-in-schemas.js'
 import { Banner } from '#views/components/banner.js'
 import { Button } from '#views/components/button.js'
@@ -13,6 +14,7 @@ import { showRequestError } from './request-error.js'
 
 export function EmailStep ({ defaultEmail, onCodeSent }) {
   const dispatch = useDispatch()
+  const isAccountDeleted = useSelector(selectIsAccountDeleted)
   const form = useForm({ resolver: zodResolver(requestCodeSchema), defaultValues: { email: defaultEmail } })
   const { errors, isSubmitting } = form.formState
 
@@ -30,6 +32,9 @@ export function EmailStep ({ defaultEmail, onCodeSent }) {
       title='Sign in'
       message={`We’ll email you a ${SIGN_IN_CODE_LENGTH}-digit code. If you’re new here, it sets up your account.`}
     >
+      {isAccountDeleted && (
+        <Banner tone='success' isInset>Your account is closed and your data is being deleted.</Banner>
+      )}
       <FormTextField
         control={form.control}
         name='email'
