@@ -2,6 +2,7 @@
 // and needs no signal when the files are on the phone.
 
 import { selectUser } from '#core/auth/selectors.js'
+import { createUserError } from '#core/errors.js'
 import { selectPreferences } from '#core/preferences/selectors.js'
 import { readVisitDetails } from '#core/records/commands.js'
 import { selectTranscriptsByHorseId } from '#core/records/selectors.js'
@@ -11,20 +12,20 @@ import { renderPdfHtml } from '#shared/report/pdf-html.js'
 import { buildReport } from '#shared/report/report-model.js'
 
 import { collectMediaFiles } from './collect-media.js'
-import { ExportError, throwIfAborted } from './export-errors.js'
+import { throwIfAborted } from './export-errors.js'
 import { createExportFile, createZipFile } from './export-file.js'
 import { toSafeFileName } from './file-names.js'
 import { requireSpaceForZip, writeMediaEntries } from './media-entries.js'
 import { getPaperSize } from './paper-size.js'
 
 // The document and its embedded pictures are one string in memory, of about 40 KB a picture.
-export const MAX_PDF_VISIT_COUNT = 1000
-export const MAX_PDF_PICTURE_COUNT = 1000
+const MAX_PDF_VISIT_COUNT = 1000
+const MAX_PDF_PICTURE_COUNT = 1000
 
 function requireWithinPdfLimit (count, maxCount, noun) {
   if (count <= maxCount) return
   const message = `A PDF can hold ${formatCount(maxCount, noun)}, and this has ${formatCount(count, noun)}.`
-  throw new ExportError(`${message} Choose a shorter date range, or untick some visits.`)
+  throw createUserError('resource-exhausted', `${message} Choose a shorter date range, or untick some visits.`)
 }
 
 // Resolves the sources of buildReport, oldest first.
@@ -99,7 +100,9 @@ export function exportPdf ({ entries, includeNotes, includeHistory, signal, onPr
 export const exportZip = ({ entries, includeNotes, signal, onProgress }) => async (dispatch, getState, services) => {
   const sources = await dispatch(readSources(entries))
   const items = listMediaItems(sources).filter(({ media }) => includeNotes || media.kind !== 'audio')
-  if (items.length === 0) throw new ExportError('There is nothing to export: these visits have no photos or videos.')
+  if (items.length === 0) {
+    throw createUserError('not-found', 'There is nothing to export: these visits have no photos or videos.')
+  }
   await requireSpaceForZip(services, items)
 
   const { foundItems, missingItems } =

@@ -1,11 +1,12 @@
 // The originals in a zip, with the files that let a recipient check them.
 
+import { createUserError } from '#core/errors.js'
 import { getVisitDate } from '#shared/local-time.js'
 import { FILE_EXTENSIONS } from '#shared/media-files.js'
 import { MEDIA_KIND_LABELS } from '#shared/media-text.js'
 import { HOOF_VIEW_LABELS } from '#shared/vocabulary.js'
 
-import { ExportError, throwIfAborted } from './export-errors.js'
+import { throwIfAborted } from './export-errors.js'
 import { createFileNamer, toSafeFileName } from './file-names.js'
 
 // 'Biscuit_2027-01-12_LF_side_photo'.
@@ -23,7 +24,8 @@ function getBaseName ({ media, visit, horseName }) {
 export async function requireSpaceForZip ({ files }, items) {
   const requiredByteSize = 2 * items.reduce((total, { media }) => total + media.byteSize, 0)
   if (await files.getFreeSpace() < requiredByteSize) {
-    throw new ExportError('There isn’t enough space on this phone for the zip. Free up space, or export fewer visits.')
+    const message = 'There isn’t enough space on this phone for the zip. Free up space, or export fewer visits.'
+    throw createUserError('resource-exhausted', message)
   }
 }
 

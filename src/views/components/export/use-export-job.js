@@ -4,8 +4,8 @@
 import { useEffect, useRef, useState } from 'react'
 import { useDispatch } from 'react-redux'
 
-import { ExportError } from '#core/export/export-errors.js'
 import { removeExportFiles } from '#core/export/export-file.js'
+import { describeFailure } from '#views/hooks/use-command.js'
 import { useServices } from '#views/hooks/use-services.js'
 import { useToast } from '#views/hooks/use-toast.js'
 
@@ -54,8 +54,7 @@ export function useExportJob () {
     } catch (error) {
       if (signal.aborted) return
       controller.abort()
-      if (!(error instanceof ExportError)) console.warn('Export failed:', error)
-      setJob({ status: 'failed', message: error instanceof ExportError ? error.message : FAILURE_MESSAGE })
+      setJob({ status: 'failed', message: describeFailure(error, FAILURE_MESSAGE) })
     }
   }
 

@@ -6,7 +6,7 @@ import { Segmented } from '#views/components/segmented.js'
 import { Switch } from '#views/components/switch.js'
 import { Text } from '#views/components/text.js'
 
-const FORMAT_OPTIONS = [{ value: 'pdf', label: 'PDF' }, { value: 'zip', label: 'Zip of media' }]
+const FORMAT_OPTIONS = [{ value: 'pdf', label: 'PDF' }, { value: 'zip', label: 'Zip' }]
 
 const FORMAT_TEXTS = {
   pdf: {

@@ -14,7 +14,7 @@ import { Text } from '#views/components/text.js'
 
 import { ChoiceField } from './choice-field.js'
 
-const SCOPE_OPTIONS = [{ value: 'horse', label: 'Horse' }, { value: 'range', label: 'Date range' }]
+const SCOPE_OPTIONS = [{ value: 'horse', label: 'Horse' }, { value: 'range', label: 'Dates' }]
 const UNSENT_OPTION = { value: 'unsent', label: 'Unsent' }
 
 function HorseField ({ scope, onChange }) {

@@ -1,17 +1,16 @@
 import Link from 'lucide-react-native/icons/link'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { useSelector } from 'react-redux'
 import { useParams } from 'react-router-native'
 
 import { selectUserId } from '#core/auth/selectors.js'
-import { loadHorseVisits } from '#core/records/commands.js'
-import { selectHorseById, selectIsHorseLoaded } from '#core/records/selectors.js'
+import { selectHorseById } from '#core/records/selectors.js'
 import { listShareableVisits } from '#core/shares/share-selection.js'
 import { selectHorseTimeline } from '#core/visits/selectors.js'
 import { EmptyState } from '#views/components/empty-state.js'
 import { useSendLink } from '#views/components/shares/use-send-link.js'
 import { SkeletonRows } from '#views/components/skeleton-rows.js'
-import { useCommand } from '#views/hooks/use-command.js'
+import { useIsHorseLoaded } from '#views/components/visits/use-horse-history.js'
 import { useGoBack } from '#views/hooks/use-go-back.js'
 import { PageLayout } from '#views/layouts/page-layout.js'
 import { MissingRecordPage } from '#views/pages/missing-record/missing-record-page.js'
@@ -22,17 +21,12 @@ import { ShareForm } from './share-form.js'
 export function ShareCreatePage () {
   const { horseId } = useParams()
   const goBack = useGoBack()
-  const runCommand = useCommand()
   const sendLink = useSendLink()
   const userId = useSelector(selectUserId)
   const horse = useSelector((state) => selectHorseById(state, horseId))
   const horseVisits = useSelector((state) => selectHorseTimeline(state, horseId))
-  const isLoaded = useSelector((state) => selectIsHorseLoaded(state, horseId))
+  const isLoaded = useIsHorseLoaded(horseId)
   const [share, setShare] = useState(null)
-
-  useEffect(() => {
-    runCommand(loadHorseVisits(horseId), { failureMessage: 'The visits didn’t load.' })
-  }, [runCommand, horseId])
 
   function showShare (createdShare) {
     setShare(createdShare)

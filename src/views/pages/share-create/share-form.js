@@ -19,6 +19,7 @@ import { Button } from '#views/components/button.js'
 import { OfflineBanner } from '#views/components/offline-banner.js'
 import { SectionLabel } from '#views/components/section-label.js'
 import { VisitChecklist } from '#views/components/shares/visit-checklist.js'
+import { describeFailure } from '#views/hooks/use-command.js'
 import { PageLayout } from '#views/layouts/page-layout.js'
 
 import { ShareOptions } from './share-options.js'
@@ -44,7 +45,7 @@ export function ShareForm ({ horse, visits, layoutProps, onCreated }) {
     try {
       onCreated(await dispatch(createShare({ horse, visits, selection, options })))
     } catch (error) {
-      setErrorMessage(error.code ? error.message : 'The link wasn’t made. Your ticks are kept, so try again.')
+      setErrorMessage(describeFailure(error, 'The link wasn’t made. Your ticks are kept, so try again.'))
     }
   }
 
