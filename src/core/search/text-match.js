@@ -4,7 +4,10 @@
 const NON_ASCII = /[\u0080-\uffff]/
 const COMBINING_MARKS = /[\u0300-\u036f]/g
 const APOSTROPHES = /[‘’ʼ`´]/g
-const SEPARATORS = /[^a-z0-9\u00c0-\u1fff\u2c00-\ud7ff]+/g
+const WORD_CHARACTERS = 'a-z0-9\\u00c0-\\u1fff\\u2c00-\\ud7ff'
+const SEPARATORS = new RegExp(`[^${WORD_CHARACTERS}]+`)
+// Most words already follow a space, so this seldom matches, which keeps folding a long history fast.
+const PUNCTUATION_BEFORE_WORD = new RegExp(`[^ ${WORD_CHARACTERS}](?=[${WORD_CHARACTERS}])`, 'g')
 
 // Letters that Unicode normalisation does not split into a base letter and an accent.
 const LETTER_REPLACEMENTS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' }
@@ -21,7 +24,9 @@ function foldLetters (text) {
 
 // foldText('Síle O’Neill') returns ' sile oneill neill', so that "O'Neill", "oneill" and "neill" all match.
 export function foldText (text) {
-  return ` ${foldLetters(text)}`.replace(/'([a-z]*)/g, '$1 $1').replace(SEPARATORS, ' ')
+  const foldedText = foldLetters(` ${text}`)
+  const joinedText = foldedText.includes("'") ? foldedText.replace(/'([a-z]*)/g, '$1 $1') : foldedText
+  return joinedText.replace(PUNCTUATION_BEFORE_WORD, ' ')
 }
 
 // Returns the query's words, each with its leading space.
