@@ -16,6 +16,15 @@ export function formatCsvHeader (headings) {
   return BYTE_ORDER_MARK + formatCsvRows([headings])
 }
 
+// A list in one cell is itself a CSV row, so that an item can hold a comma.
+export function formatListCell (items) {
+  return Papa.unparse([items])
+}
+
+export function parseListCell (cell) {
+  return Papa.parse(cell, { delimiter: ',' }).data.flat().filter((item) => item.trim() !== '')
+}
+
 // Also unwraps ="07700 900123", the form in which spreadsheets keep a leading zero.
 export function unescapeFormula (cell) {
   if (cell.startsWith("'") && FORMULA_START.test(cell)) return cell.slice(1)

@@ -8,7 +8,9 @@ const HORSE_FIELDS = [
   'breed', 'age', 'colour', 'shoeingType', 'lastShodOn', 'cycleWeeks', 'tags', 'handlingNotes', 'archivedOn'
 ]
 const LIST_SEPARATOR = /\s*[,;\n]\s*/
-const PLACEHOLDER = /^(?:[-–—?]+|n\/a|#n\/a|null|unknown)$/i
+// Words for "no value", which count as an empty cell only in the columns where they cannot be a value.
+const PLACEHOLDER = /^(?:[-–—?]+|#?n\/a|null|none|unknown)$/i
+const PLACEHOLDER_MEANINGS = ['mobile', 'phone', 'email', 'horseNames', 'age', 'lastShodOn', 'cycleWeeks', 'archivedOn']
 // Google Contacts joins several values of one kind with this separator.
 const GOOGLE_SEPARATOR = ' ::: '
 
@@ -67,7 +69,7 @@ function readHorses (fields) {
   const details = fields.filter(({ meaning }) => HORSE_FIELDS.includes(meaning))
   // A "Horses" column of plain numbers counts horses instead of naming them.
   const listedNames = findText(fields, 'horseNames')?.split(LIST_SEPARATOR).filter((name) => /\D/.test(name))
-  const names = listedNames ?? [findText(fields, 'horseName')].filter(Boolean)
+  const names = listedNames ?? [findText(fields, 'horseName') ?? ''].filter((name) => /[^-–—]/.test(name))
   if (names.length === 0 && details.length > 0) {
     throw new ImportError('It has a horse’s details but no horse’s name.')
   }
@@ -77,6 +79,10 @@ function readHorses (fields) {
   }))
 }
 
+function hasValue (text, meaning) {
+  return Boolean(text) && !(PLACEHOLDER_MEANINGS.includes(meaning) && PLACEHOLDER.test(text))
+}
+
 export function readTableRow (layout, cells) {
   if (cells.slice(layout.length).some(Boolean)) {
     throw new ImportError('It has more cells than there are headings. Look for a stray comma.')
@@ -84,7 +90,7 @@ export function readTableRow (layout, cells) {
   if (/^(?:grand |sub ?)?totals?:?$/i.test(cells.find(Boolean))) throw new ImportError('It is a total, not a client.')
 
   const fields = layout
-    .filter(({ meaning, index }) => meaning !== null && cells[index] && !PLACEHOLDER.test(cells[index]))
+    .filter(({ meaning, index }) => meaning !== null && hasValue(cells[index], meaning))
     .map((column) => ({ ...column, text: cells[column.index] }))
   const horseIndexes = [...new Set(fields.map(({ horseIndex }) => horseIndex))]
   return {

@@ -1,5 +1,6 @@
 // Validates an entry's text with the same schemas as the forms, and returns stored values.
 
+import { parseListCell } from '#core/backup/csv.js'
 import { parseQueryTerms } from '#core/search/text-match.js'
 import { clientSchema, horseSchema } from '#shared/record-schemas.js'
 
@@ -55,7 +56,7 @@ function validateHorse (horse, dateOrder) {
     name: collapseSpaces(horse.name),
     age: horse.age?.replace(/\s*(?:years?|yrs?|y\.?\/?o\.?|y)(?: old)?$/i, ''),
     cycleWeeks: horse.cycleWeeks?.replace(/\s*(?:weeks?|wks?|w)$/i, ''),
-    tags: horse.tags?.split(horse.tags.includes('\n') ? '\n' : /[,;]/).filter((tag) => tag.trim() !== ''),
+    tags: parseListCell(horse.tags ?? ''),
     lastShodOn: parseDate(horse, 'lastShodOn', dateOrder),
     archivedAt: archivedOn === null ? null : Date.parse(archivedOn)
   })

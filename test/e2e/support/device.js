@@ -2,6 +2,20 @@
 
 import { getEmulatorAdmin } from '../../../dev/sample-data/emulator-admin.js'
 
+const pictureRequestsByPage = new WeakMap()
+
+export function trackPictureRequests (page) {
+  const requests = new Set()
+  pictureRequestsByPage.set(page, requests)
+  page.on('request', (request) => /getDownloadUrl|thumbnail/.test(request.url()) && requests.add(request))
+  page.on('requestfinished', (request) => requests.delete(request))
+  page.on('requestfailed', (request) => requests.delete(request))
+}
+
+export function countPictureRequests (page) {
+  return pictureRequestsByPage.get(page)?.size ?? 0
+}
+
 async function waitForPreview (page) {
   await page.waitForFunction(() => window.preview !== undefined, null, { timeout: 120000 })
 }

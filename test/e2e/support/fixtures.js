@@ -5,7 +5,7 @@ import { test as baseTest, expect } from '@playwright/test'
 
 import { Account } from '../../../dev/sample-data/account.js'
 import { getEmulatorAdmin } from '../../../dev/sample-data/emulator-admin.js'
-import { restartApp, setControls, signIn } from './device.js'
+import { restartApp, setControls, signIn, trackPictureRequests } from './device.js'
 
 export { expect }
 
@@ -25,6 +25,7 @@ export const test = baseTest.extend({
       const context = await browser.newContext(contextOptions)
       contexts.push(context)
       const page = await context.newPage()
+      trackPictureRequests(page)
       page.on('pageerror', (error) => pageErrors.push(error.stack))
       await Promise.all([restartApp(page, path), account?.save()])
       if (account) await signIn(page, account.user)

@@ -1,6 +1,9 @@
 // Sample records and player probes for the media tests and screenshots.
 
+import { buffer } from 'node:stream/consumers'
+
 import { DAY_MS, MINUTE_MS } from '#shared/limits.js'
+import { getMediaKey } from '#shared/media-files.js'
 
 import { SAMPLE_PHOTOS, SAMPLE_VIDEOS } from '../../../dev/sample-media/sample-media.js'
 
@@ -50,6 +53,10 @@ export async function dragAcross (locator, ...points) {
 export async function listServerMedia (admin, visit) {
   const snapshot = await admin.firestore.collection('media').where('visitId', '==', visit.id).get()
   return snapshot.docs.map((document) => ({ id: document.id, ...document.data() }))
+}
+
+export async function readStoredFile (admin, media, variant = 'original') {
+  return buffer(await admin.objectStore.readObject(getMediaKey(media, variant)))
 }
 
 export async function pickFromLibrary (page, files) {
