@@ -7,11 +7,24 @@ import { AxeBuilder } from '@axe-core/playwright'
 import { expect } from '@playwright/test'
 
 import { SCREENSHOT_DIRECTORY } from '../../../dev/paths.js'
+import { countPictureRequests } from '../../e2e/support/device.js'
 
 const COLOR_SCHEMES = ['light', 'dark']
 const PHONE_SIZES = [{ width: 390, height: 844 }, { width: 320, height: 568 }]
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']
 const STABLE_FRAME_COUNT = 8
+const IDLE_CHECK_COUNT = 2
+const MAX_PICTURE_WAIT_MS = 20000
+
+// Gives thumbnails time to download. A state that holds a request open on purpose is captured as it is.
+async function waitForPictures (page) {
+  const deadline = Date.now() + MAX_PICTURE_WAIT_MS
+  let idleCheckCount = 0
+  while (idleCheckCount < IDLE_CHECK_COUNT && Date.now() < deadline) {
+    await waitForLayout(page)
+    idleCheckCount = countPictureRequests(page) === 0 ? idleCheckCount + 1 : 0
+  }
+}
 
 // Lists measure their rows over several frames after a resize.
 function waitForLayout (page) {
@@ -42,6 +55,7 @@ async function writeSheet (page, name, images) {
 // Writes <name>.<theme>.<width>.png, and sheets/<name>.png with all four side by side.
 export async function captureScreen (page, name) {
   await mkdir(path.join(SCREENSHOT_DIRECTORY, 'sheets'), { recursive: true })
+  await waitForPictures(page)
   const images = []
   for (const size of PHONE_SIZES) {
     await page.setViewportSize(size)
