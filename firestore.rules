@@ -39,9 +39,10 @@ service cloud.firestore {
       return isCaller(data.ownerId) && exists(getPath('users', request.auth.uid)) && data.syncedAt == request.time;
     }
 
+    // An id becomes part of bucket keys and file names.
     function isCreate(data, fields) {
       let keys = fields.concat(['ownerId', 'receivedAt', 'syncedAt']);
-      return isOwnWrite(data) && data.receivedAt == request.time
+      return isOwnWrite(data) && data.receivedAt == request.time && request.resource.id.matches('^[A-Za-z0-9_-]{1,128}$')
         && data.keys().hasOnly(keys) && data.keys().hasAll(keys);
     }
 
@@ -56,8 +57,9 @@ service cloud.firestore {
         && changes.affectedKeys().hasOnly(editableFields.concat(['updatedAt', 'fieldVersions', 'syncedAt']));
     }
 
+    // zod counts code points and size() counts UTF-16 units, so text that holds emoji is measured again by code point.
     function isText(value, maxLength) {
-      return value is string && value.size() <= maxLength;
+      return value is string && (value.size() <= maxLength || value.replace('(?s).', '_').size() <= maxLength);
     }
 
     function isRequiredText(value, maxLength) {

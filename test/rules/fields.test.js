@@ -3,7 +3,7 @@ import { deleteField } from 'firebase/firestore'
 import * as limits from '#shared/limits.js'
 
 import { expectAllowed, expectDenied, setUpRules } from './support/rules-environment.js'
-import { FULL_VISIT_FIELDS, HORSE, MEDIA, PRACTICE, TRANSCRIPT, VISIT } from './support/sample-documents.js'
+import { FULL_VISIT_FIELDS, HORSE, MEDIA, PRACTICE, TRANSCRIPT, USER, VISIT } from './support/sample-documents.js'
 
 const rules = setUpRules(PRACTICE)
 const create = (path, fields) => rules.getClient('owner').create(path, fields)
@@ -57,8 +57,21 @@ describe.each([
 ])('on %s, %s', (path, field, maxLength) => {
   test(`accepts ${maxLength} accented characters`, () => expectAllowed(edit(path, { [field]: 'é'.repeat(maxLength) })))
 
+  test(`accepts ${maxLength} emoji, as the schema does`, () => (
+    expectAllowed(edit(path, { [field]: '🐴'.repeat(maxLength) }))
+  ))
+
   test('refuses one character more', () => expectDenied(edit(path, { [field]: 'a'.repeat(maxLength + 1) })))
 })
+
+// An id becomes part of a bucket key and of a file name.
+test.each(['..\\other\\media', 'a?b', 'a'.repeat(129)])('a new document is refused with the id %s', (id) => (
+  expectDenied(create(`media/${id}`, MEDIA))
+))
+
+test('text with emoji is refused past its limit', () => (
+  expectDenied(edit('clients/client', { name: '🐴'.repeat(limits.MAX_CLIENT_NAME_LENGTH + 1) }))
+))
 
 test('a client’s name cannot be empty', () => expectDenied(edit('clients/client', { name: '' })))
 
@@ -82,4 +95,18 @@ describe('a fully populated visit', () => {
   test('can be created', () => expectAllowed(create('visits/new', { ...VISIT, ...FULL_VISIT_FIELDS, fieldVersions })))
 
   test('can be written as one edit', () => expectAllowed(edit('visits/visit', { ...FULL_VISIT_FIELDS, fieldVersions })))
+
+  // The longest path through the rules, which may evaluate 1,000 expressions.
+  test('can be created on a teammate’s horse with every text in emoji', async () => {
+    const lineage = { horseOwnerId: 'stranger', teamId: 'team' }
+    const emojiFields = Object.fromEntries(
+      ['notes', 'horseName', 'authorName', 'lfShoeType', 'rfShoeType', 'lhShoeType', 'rhShoeType']
+        .map((field) => [field, '🐴'.repeat(FULL_VISIT_FIELDS[field].length)])
+    )
+    await rules.seed({
+      'users/owner': { ...USER, teamId: 'team' }, 'horses/horse': { ...HORSE, ownerId: 'stranger', teamId: 'team' }
+    })
+
+    await expectAllowed(create('visits/new', { ...VISIT, ...FULL_VISIT_FIELDS, ...emojiFields, ...lineage }))
+  })
 })
