@@ -1,32 +1,26 @@
-// An account is an Auth user and its users/<uid> document. The first verified code creates both.
+// An account is a users/<uid> document and its Auth user. The first verified code creates both. The document decides
+// whose an address is: only the server writes it, whereas a signed-in phone can ask Auth to change its own address.
 
-import { readDocument } from '../support/documents.js'
-
-async function findOrCreateAuthUser ({ auth }, email) {
+// An Auth user that already holds email has no document for it: it is being deleted, or never proved the address.
+// It is replaced, so that nobody else holds a session for the new account.
+async function createAuthUser ({ auth }, email) {
+  const properties = { email, emailVerified: true }
   try {
-    return await auth.createUser({ email, emailVerified: true })
+    return await auth.createUser(properties)
   } catch (error) {
     if (error.code !== 'auth/email-already-exists') throw error
-    return auth.getUserByEmail(email)
+    await auth.deleteUser((await auth.getUserByEmail(email)).uid)
+    return auth.createUser(properties)
   }
 }
 
-// Resolves false, and creates nothing, when userId has a deletion request.
-function ensureUserDocument (context, userId, email) {
-  return context.firestore.runTransaction(async (transaction) => {
-    if (await readDocument(context, 'deletionRequests', userId, transaction)) return false
-    if (!await readDocument(context, 'users', userId, transaction)) {
-      const user = { email, displayName: null, createdAt: context.clock.now(), teamId: null }
-      transaction.create(context.firestore.collection('users').doc(userId), user)
-    }
-    return true
-  })
-}
-
-// Resolves the uid for email. An account that is being deleted is never revived: the address gets a new, empty one.
+// Resolves the uid for email. A deletion request removes the document, so that address gets a new, empty account.
 export async function ensureAccount (context, email) {
-  const { uid } = await findOrCreateAuthUser(context, email)
-  if (await ensureUserDocument(context, uid, email)) return uid
-  await context.auth.deleteUsers([uid])
-  return ensureAccount(context, email)
+  const users = context.firestore.collection('users')
+  const { docs: [existingUser] } = await users.where('email', '==', email).limit(1).get()
+  if (existingUser) return existingUser.id
+
+  const { uid } = await createAuthUser(context, email)
+  await users.doc(uid).create({ email, displayName: null, createdAt: context.clock.now(), teamId: null })
+  return uid
 }

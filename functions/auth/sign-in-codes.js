@@ -11,6 +11,7 @@ import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '../shared/si
 import { sendEmail } from '../support/email.js'
 import { computeKeyedHash } from '../support/keyed-hash.js'
 import { enforceRateLimit } from '../support/rate-limit.js'
+import { getNetworkPrefix } from './network-prefix.js'
 
 const MAX_FAILURE_COUNT = 5
 
@@ -41,7 +42,7 @@ export async function enforceCodeRateLimits (context, { email, callerAddress }) 
     windowMs: HOUR_MS,
     message: RATE_LIMIT_MESSAGE
   }
-  await enforceRateLimit(context, callerLimit, callerAddress)
+  await enforceRateLimit(context, callerLimit, getNetworkPrefix(callerAddress))
   for (const limit of ADDRESS_LIMITS) await enforceRateLimit(context, limit, email)
 }
 

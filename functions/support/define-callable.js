@@ -32,8 +32,8 @@ export function defineCallable (context, { schema, handler, options = {} }) {
 }
 
 // handler(context, { input, callerAddress }), for callers who are not signed in.
-export function definePublicCallable (context, { schema, handler, options = {} }) {
-  return onCall(options, async (request) => (
+export function definePublicCallable (context, { schema, handler }) {
+  return onCall(async (request) => (
     handler(context, { input: parseInput(schema, request.data), callerAddress: getCallerAddress(request.rawRequest) })
   ))
 }

@@ -63,3 +63,16 @@ describe('per caller', () => {
 
   test('another caller is unaffected', () => expect(requestCode(EMAIL, '192.0.2.2')).resolves.toEqual({}))
 })
+
+describe('per IPv6 caller', () => {
+  beforeEach(async () => {
+    backend.config.maxCodesPerCallerPerHour = 1
+    await requestCode('first@example.com', '2001:db8::1')
+  })
+
+  test('another address in the same /64 shares the limit', () => (
+    expect(requestCode(EMAIL, '2001:db8:0:0:1:2:3:4')).rejects.toMatchObject({ code: 'resource-exhausted' })
+  ))
+
+  test('another /64 is unaffected', () => expect(requestCode(EMAIL, '2001:db8::1:2:3:4:5')).resolves.toEqual({}))
+})

@@ -48,6 +48,26 @@ describe('accounts', () => {
       .toEqual(await backend.call('requestCode', { email: 'new@example.com' }))
   })
 
+  test('an Auth account that another user renamed to the address is not signed in to', async () => {
+    const otherUser = await backend.createUser()
+    await backend.auth.updateUser(otherUser.id, { email: EMAIL })
+
+    expect(await signIn()).not.toBe(otherUser.id)
+  })
+
+  test('an Auth account that was created for the address without a code is not signed in to', async () => {
+    await backend.auth.createUser({ uid: 'unverified', email: EMAIL, password: 'known-to-another' })
+
+    expect(await signIn()).not.toBe('unverified')
+  })
+
+  test('a user whose Auth account is missing keeps their records', async () => {
+    const user = await backend.createUser({ email: EMAIL })
+    await backend.auth.deleteUser(user.id)
+
+    expect(await signIn()).toBe(user.id)
+  })
+
   test('an address whose account is being deleted gets a new account', async () => {
     await backend.auth.createUser({ uid: 'deleted', email: EMAIL })
     await backend.writeDocument('deletionRequests', { id: 'deleted', status: 'requested' })
