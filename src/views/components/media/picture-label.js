@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingHorizontal: 5,
     paddingVertical: 2,
-    backgroundColor: DARK_COLORS.background,
+    backgroundColor: DARK_COLORS.surface,
     pointerEvents: 'none'
   }
 })

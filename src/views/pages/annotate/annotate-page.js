@@ -5,10 +5,12 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { useNavigate, useParams } from 'react-router-native'
 
-import { isStillImage } from '#core/media/kinds.js'
 import { saveCapture } from '#core/media/capture-commands.js'
+import { ensureMediaFile } from '#core/media/commands.js'
 import { getFitScale } from '#core/media/geometry.js'
+import { isStillImage } from '#core/media/kinds.js'
 import { selectAreVisitDetailsLoaded } from '#core/records/selectors.js'
+import { SPACING } from '#styles/spacing.js'
 import { Button } from '#views/components/button.js'
 import { CaptureBlockerBanner } from '#views/components/media/capture-blocker-banner.js'
 import { DownloadOverlay } from '#views/components/media/download-status.js'
@@ -21,6 +23,7 @@ import { useLayoutSize } from '#views/components/media/use-layout-size.js'
 import { useMediaFile } from '#views/components/media/use-media-file.js'
 import { useVisitMedia } from '#views/components/media/use-visit-media.js'
 import { buildVisitPath } from '#views/components/visits/visit-paths.js'
+import { useCommand } from '#views/hooks/use-command.js'
 import { useLeaveGuard } from '#views/hooks/use-leave-guard.js'
 import { useToast } from '#views/hooks/use-toast.js'
 import { MediaLayout } from '#views/layouts/media-layout.js'
@@ -60,6 +63,7 @@ function buildAnnotationFields (photo, shapes) {
 function AnnotationEditor ({ visit, photo }) {
   const dispatch = useDispatch()
   const navigate = useNavigate()
+  const runCommand = useCommand()
   const showToast = useToast()
   const file = useMediaFile(photo, 'original')
   const { blocker, checkAccess } = useCaptureAccess()
@@ -82,7 +86,10 @@ function AnnotationEditor ({ visit, photo }) {
   }
 
   async function startSaving () {
-    setIsSaving(await checkAccess({ captureType: 'photo' }))
+    if (!await checkAccess({ captureType: 'photo' })) return
+    // Free up space, which the full-storage banner offers, may have removed the original since the page opened.
+    const { isDone } = await runCommand(ensureMediaFile({ media: photo, variant: 'original' }))
+    setIsSaving(isDone)
   }
 
   // The visit shows the copy, or a failed save with its retry.
@@ -131,7 +138,7 @@ function AnnotationEditor ({ visit, photo }) {
             onMove={(shapeIndex, shape) => changeShapes((current) => current.with(shapeIndex, shape))}
           />
         )}
-        {hint && <PictureLabel>{hint}</PictureLabel>}
+        {hint && <PictureLabel style={styles.hint}>{hint}</PictureLabel>}
         <DownloadOverlay media={photo} file={file} />
         {isSaving && (
           <FlattenedCopy photo={photo} uri={file.uri} shapes={shapes} onCaptured={saveCopy} onError={handleCopyError} />
@@ -144,5 +151,6 @@ function AnnotationEditor ({ visit, photo }) {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  hint: { left: 'auto', bottom: SPACING.sm, alignSelf: 'center' },
   locked: { pointerEvents: 'none' }
 })

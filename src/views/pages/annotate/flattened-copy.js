@@ -29,7 +29,7 @@ export function FlattenedCopy ({ photo, uri, shapes, onCaptured, onError }) {
         <Image
           testID='flattened-photo'
           source={{ uri }}
-          resizeMethod='scale'
+          resizeMethod='none'
           fadeDuration={0}
           onLoad={handleLoad}
           onError={() => onError(new Error(`Photo cannot be decoded: uri=${uri}`))}

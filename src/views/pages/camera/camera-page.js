@@ -8,7 +8,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSearchParams } from 'react-router-native'
 
-import { describeHoofView } from '#shared/media-text.js'
+import { describeHoofView, describeMedia } from '#shared/media-text.js'
 import { SPACING } from '#styles/spacing.js'
 import { Banner } from '#views/components/banner.js'
 import { IconButton } from '#views/components/icon-button.js'
@@ -28,6 +28,11 @@ import { Countdown, SoundButton, VideoModePicker } from './video-controls.js'
 import { Viewfinder } from './viewfinder.js'
 
 const VIDEO_MODE_LABELS = { video: 'Video', slowMotion: 'Slow motion' }
+
+function describeShot ({ mode, labels, hasAudio }) {
+  if (mode !== 'photo') return `${VIDEO_MODE_LABELS[mode]} · sound ${hasAudio ? 'on' : 'off'}`
+  return labels.hoofPosition ? describeHoofView(labels) : describeMedia({ kind: 'photo', ...labels })
+}
 
 export function CameraPage () {
   return <VisitRoute Page={VisitCamera} />
@@ -114,9 +119,7 @@ function VisitCamera ({ visit, horse }) {
     </>
   )
 
-  const subtitle = isPhoto
-    ? describeHoofView(labels) ?? 'Photo'
-    : `${VIDEO_MODE_LABELS[mode]} · sound ${hasAudio ? 'on' : 'off'}`
+  const subtitle = describeShot({ mode, labels, hasAudio })
 
   return (
     <MediaLayout title={horse.name} subtitle={subtitle} headerRight={headerButtons} banner={banners} footer={controls}>

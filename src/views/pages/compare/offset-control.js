@@ -9,8 +9,8 @@ import { IconButton } from '#views/components/icon-button.js'
 import { TimeText } from '#views/components/media/playback-controls.js'
 import { Slider } from '#views/components/media/slider.js'
 
-// Sets where in its video a clip starts, in whole frames. name tells the two controls apart.
-export function OffsetControl ({ name, clip, isDisabled, onChange }) {
+// Sets where in its video a clip starts, in whole frames. name is spoken; caption is shown.
+export function OffsetControl ({ name, caption, clip, isDisabled, onChange }) {
   const { offsetMs, frameRate } = clip
   const maxTimeMs = Math.ceil(getLastFrameTime(clip))
   const moveFrom = (timeMs, frameCount) => onChange(stepFrames({ timeMs, frameCount, frameRate, maxTimeMs }))
@@ -27,6 +27,7 @@ export function OffsetControl ({ name, clip, isDisabled, onChange }) {
 
   return (
     <View style={styles.row}>
+      {caption && <View style={styles.caption}><TimeText>{caption}</TimeText></View>}
       {renderNudge(Minus, `${name}: one frame back`, -1)}
       <Slider
         label={`${name}: offset`}
@@ -43,5 +44,6 @@ export function OffsetControl ({ name, clip, isDisabled, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xs, paddingRight: PAGE_PADDING }
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xs, paddingRight: PAGE_PADDING },
+  caption: { minWidth: 56, paddingLeft: SPACING.md }
 })

@@ -9,19 +9,18 @@ import { StyleSheet, View } from 'react-native'
 import { chooseCompareLayout } from '#core/media/geometry.js'
 import { buildClip } from '#core/media/playback.js'
 import { describeInterval } from '#shared/date-interval.js'
-import { formatCalendarDate } from '#shared/local-time.js'
 import { joinParts } from '#shared/visit-text.js'
 import { SPACING } from '#styles/spacing.js'
 import { IconButton } from '#views/components/icon-button.js'
-import { PictureLabel } from '#views/components/media/picture-label.js'
 import { PlaybackControls } from '#views/components/media/playback-controls.js'
-import { PlayerSurface } from '#views/components/media/player-surface.js'
 import { usePlayback } from '#views/components/media/use-playback.js'
 import { MediaLayout } from '#views/layouts/media-layout.js'
 
 import { OffsetControl } from './offset-control.js'
+import { VideoPane } from './video-pane.js'
 
 const VIDEO_NAMES = ['Earlier video', 'Later video']
+const SIDE_NAMES = ['Left', 'Right']
 
 // videos is two items of listHorseVideos, the earlier first. onChoose, if given, returns to the picker.
 export function VideoComparison ({ horse, videos, onChoose }) {
@@ -39,6 +38,7 @@ export function VideoComparison ({ horse, videos, onChoose }) {
     <OffsetControl
       key={index}
       name={VIDEO_NAMES[index]}
+      caption={isStacked ? null : SIDE_NAMES[index]}
       clip={clip}
       isDisabled={!playback.isReady}
       onChange={(offsetMs) => changeOffset(index, offsetMs)}
@@ -60,15 +60,9 @@ export function VideoComparison ({ horse, videos, onChoose }) {
   return (
     <MediaLayout title='Compare' subtitle={subtitle} backIcon='back' headerRight={headerButtons}>
       <View style={[styles.fill, !isStacked && styles.sideBySide]}>
-        {videos.map(({ media, date }, index) => (
-          <View key={media.id} style={styles.fill}>
-            <PlayerSurface
-              media={media}
-              playerProps={{ ...playback.getPlayerProps(index), isMuted: true }}
-              style={styles.fill}
-            >
-              <PictureLabel>{formatCalendarDate(date)}</PictureLabel>
-            </PlayerSurface>
+        {videos.map((video, index) => (
+          <View key={video.media.id} style={styles.fill}>
+            <VideoPane video={video} playerProps={playback.getPlayerProps(index)} />
             {isStacked && offsetControls[index]}
           </View>
         ))}

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { formatDuration } from '#shared/format-duration.js'
 import { formatCalendarDate } from '#shared/local-time.js'
 import { formatVisitTime, joinParts } from '#shared/visit-text.js'
 import { SPACING } from '#styles/spacing.js'
+import { createThemedStyles } from '#styles/theme.js'
 import { Button } from '#views/components/button.js'
 import { Checkbox } from '#views/components/checkbox.js'
 import { MediaThumbnail } from '#views/components/media/media-thumbnail.js'
@@ -37,13 +38,18 @@ export function VideoPicker ({ horse, videos, selectedIds, onChange, onConfirm }
 }
 
 function VideoRow ({ video: { media, visit, date }, ...checkboxProps }) {
+  const styles = useStyles()
   const title = formatCalendarDate(date)
   const isSlowMotion = media.frameRate >= SLOW_MOTION_FRAME_RATE
-  const detail = joinParts([`At ${formatVisitTime(visit, media.capturedAt)}`, isSlowMotion && 'Slow motion'])
+  const detail = joinParts([
+    `At ${formatVisitTime(visit, media.capturedAt)}`,
+    `${formatDuration(media.durationMs)} long`,
+    isSlowMotion && 'Slow motion'
+  ])
 
   return (
     <Checkbox label={joinParts([title, detail])} style={styles.row} {...checkboxProps}>
-      <MediaThumbnail media={media} size={72} label={formatDuration(media.durationMs)} />
+      <MediaThumbnail media={media} size={64} />
       <View style={styles.text}>
         <Text variant='name'>{title}</Text>
         <Text variant='detail' color='textSecondary'>{detail}</Text>
@@ -52,7 +58,7 @@ function VideoRow ({ video: { media, visit, date }, ...checkboxProps }) {
   )
 }
 
-const styles = StyleSheet.create({
-  row: { paddingVertical: SPACING.sm },
+const useStyles = createThemedStyles((colors) => ({
+  row: { paddingVertical: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
   text: { flex: 1, gap: 2 }
-})
+}))

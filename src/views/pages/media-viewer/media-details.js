@@ -65,13 +65,15 @@ export function MediaDetails ({ visit, media }) {
 
   return (
     <>
+      {upload.progress !== null && (
+        <ProgressBar label='Upload' height={3} progress={upload.progress} style={styles.progress} />
+      )}
       <Touchable accessibilityHint='Shows the file’s details' onPress={() => setIsOpen(true)} style={styles.summary}>
         <View style={styles.lines}>
           <Text variant='mono' numberOfLines={1}>{formatVisitTime(visit, media.capturedAt, 'd MMM yyyy, HH:mm')}</Text>
           <Text variant='caption' color='textSecondary' numberOfLines={2}>
             <Text variant='captionStrong' color={upload.color}>{upload.text}</Text> · {sourceText}
           </Text>
-          {upload.progress !== null && <ProgressBar label='Upload' height={3} progress={upload.progress} />}
         </View>
         <Icon icon={Info} color='textSecondary' />
       </Touchable>
@@ -91,6 +93,8 @@ const styles = StyleSheet.create({
   summary: {
     minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginTop: -SPACING.xs
   },
+  // Along the footer's top edge, so that the picture does not move when an upload starts.
+  progress: { position: 'absolute', top: 0, left: 0, right: 0 },
   lines: { flex: 1, gap: 2 },
   rows: { gap: SPACING.lg }
 })

@@ -10,7 +10,7 @@ import { useNavigate, useParams } from 'react-router-native'
 import { isStillImage } from '#core/media/kinds.js'
 import { deleteMedia, restoreMedia } from '#core/media/commands.js'
 import { selectAreVisitDetailsLoaded } from '#core/records/selectors.js'
-import { describeHoofView, MEDIA_KIND_LABELS } from '#shared/media-text.js'
+import { describeHoofView, describeMedia, MEDIA_KIND_LABELS } from '#shared/media-text.js'
 import { SPACING } from '#styles/spacing.js'
 import { IconButton } from '#views/components/icon-button.js'
 import { MediaPicture } from '#views/components/media/media-image.js'
@@ -88,7 +88,7 @@ function MediaViewer ({ visit, horse }) {
       <MediaActions visit={visit} horse={horse} media={current} onDelete={deleteCurrent} />
     </>
   )
-  const subtitle = describeHoofView(current) ?? MEDIA_KIND_LABELS[current.kind]
+  const subtitle = current.hoofPosition ? describeHoofView(current) : describeMedia(current)
 
   return (
     <MediaLayout title={horse.name} subtitle={subtitle} headerRight={stepper} footer={footer}>

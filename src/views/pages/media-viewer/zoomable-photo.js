@@ -60,7 +60,7 @@ export function ZoomablePhoto ({ media, isCurrent, isZoomed, onZoomChange }) {
       <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
         <View collapsable={false} onLayout={handleLayout} style={styles.fill}>
           <Animated.View style={[styles.picture, zoomStyle]}>
-            <MediaPicture media={media} uri={file.uri} />
+            <MediaPicture media={media} uri={file.uri} isZoomable />
           </Animated.View>
         </View>
       </GestureDetector>

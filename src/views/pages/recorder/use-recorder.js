@@ -18,7 +18,7 @@ const INITIAL_PROGRESS = { durationMs: 0, levels: Array(LEVEL_COUNT).fill(0) }
 // 'manual', 'limit' or 'interruption', and media is null if the capture was kept as failed.
 export function useRecorder ({ visit, onFinished, onError }) {
   const dispatch = useDispatch()
-  const { audioRecorder, clock } = useServices()
+  const { audioRecorder, clock, files } = useServices()
   const isForeground = useIsForeground()
   // Non-null while there is a recording to stop: the recorder rejects a second stop.
   const startedAtRef = useRef(null)
@@ -59,7 +59,7 @@ export function useRecorder ({ visit, onFinished, onError }) {
     }
   })
 
-  const discard = () => stop().catch(onError)
+  const discard = () => stop().then((recording) => recording && files.remove(recording.uri)).catch(onError)
   const release = useEffectEvent((startPromise) => (
     startedAtRef.current === null ? startPromise.then(discard) : save('interruption')
   ))

@@ -23,7 +23,7 @@ export function UsageSummary ({ usage }) {
     <View aria-busy={!usage}>
       {usage ? <Text variant='title'>{formatByteSize(usage.usedByteSize)}</Text> : <Skeleton width={120} height={32} />}
       <Text variant='detail' color='textSecondary'>
-        {usage ? `Used by Clinch · ${formatByteSize(usage.freeByteSize)} free on this phone` : 'Measuring…'}
+        {usage ? `Used by Clinch · ${formatByteSize(usage.freeByteSize)} free` : 'Measuring…'}
       </Text>
       <View aria-hidden style={styles.bar}>
         {usage?.usedByteSize > 0 && CATEGORIES.map(({ name, color }) => (
