@@ -18,11 +18,15 @@ export function formatVisitTime (visit, time, pattern = 'HH:mm') {
   return formatLocalTime(time, visit.utcOffsetMinutes, pattern)
 }
 
-// '09:20–10:09', 'Started 10:18' or 'Started 10:18 · Closed automatically'.
-export function describeVisitTimes (visit, now) {
+// '09:20–10:09', or 'Started 10:18' when no end time is stored.
+export function describeStoredTimes (visit) {
   const start = formatVisitTime(visit, visit.startedAt)
-  if (visit.endedAt !== null) return `${start}–${formatVisitTime(visit, visit.endedAt)}`
-  return joinParts([`Started ${start}`, isVisitClosedAutomatically(visit, now) && 'Closed automatically'])
+  return visit.endedAt === null ? `Started ${start}` : `${start}–${formatVisitTime(visit, visit.endedAt)}`
+}
+
+// As describeStoredTimes, or 'Started 10:18 · Closed automatically'.
+export function describeVisitTimes (visit, now) {
+  return joinParts([describeStoredTimes(visit), isVisitClosedAutomatically(visit, now) && 'Closed automatically'])
 }
 
 // 'Done Tuesday, written up Wednesday 20:05', with dates in place of weekdays when they are a week or more apart.

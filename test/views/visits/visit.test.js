@@ -109,7 +109,7 @@ test('Undo reopens an ended visit', async () => {
 test('a visit closes after 12 hours without an end time being stored', async () => {
   const { getVisit } = await renderVisit({ clock: createManualClock({ time: DEFAULT_TIME + 12 * HOUR_MS }) })
 
-  expect(screen.getByText('Started 09:00 · Closed automatically')).toBeOnTheScreen()
+  expect(screen.getByText('Closed automatically')).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'End visit' })).toBeNull()
   expect(getVisit().endedAt).toBeNull()
 })
@@ -145,6 +145,12 @@ test('another farrier’s visit names its author and has no control that changes
   expect(screen.getByText('Stood well')).toBeOnTheScreen()
   expect(screen.queryAllByRole('checkbox')).toEqual([])
   expect(screen.queryAllByRole('button', { name: /End visit|Photo|Delete|Date of work|Add tag/ })).toEqual([])
+})
+
+test('a teammate’s visit to their own horse cannot be shared', async () => {
+  await renderVisit(buildTeammateOptions({ endedAt: DEFAULT_TIME }))
+  expect(screen.getByRole('button', { name: 'Edit history' })).toBeOnTheScreen()
+  expect(screen.queryAllByRole('button', { name: /^Share/ })).toEqual([])
 })
 
 test('another farrier’s custom condition reads with the label on the visit', async () => {

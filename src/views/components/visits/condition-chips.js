@@ -9,13 +9,14 @@ import { Chip } from '#views/components/chip.js'
 import { ChipGroup } from '#views/components/chip-group.js'
 import { Sheet } from '#views/components/sheet.js'
 
-import { NewConditionPrompt } from './new-condition-prompt.js'
+import { useNewConditionPrompt } from './use-new-condition-prompt.js'
 
 // The likely conditions as chips, with the rest in a sheet. getChipProps(option) returns { isSelected, label? }.
 export function ConditionChips ({ visit, lastVisit, getChipProps, onPress }) {
   const options = useSelector(selectConditionOptions)
   const [openSheet, setOpenSheet] = useState(null)
   const closeSheet = () => setOpenSheet(null)
+  const newConditionPrompt = useNewConditionPrompt({ onClose: closeSheet, onCreated: onPress })
 
   function chooseOption (option) {
     closeSheet()
@@ -26,23 +27,21 @@ export function ConditionChips ({ visit, lastVisit, getChipProps, onPress }) {
     <Chip key={option.id} label={option.label} {...getChipProps(option)} onPress={() => chooseOption(option)} />
   )
 
+  const getOptionsSheetProps = () => ({
+    title: 'Symptoms',
+    onClose: closeSheet,
+    children: <ChipGroup>{options.map(renderChip)}</ChipGroup>,
+    footer: <Button variant='secondary' icon={Plus} label='Add your own' onPress={() => setOpenSheet('new')} />
+  })
+
   return (
     <>
       <ChipGroup>
         {listQuickOptions(options, visit, lastVisit).map(renderChip)}
         <Chip label='More…' aria-label='More symptoms' onPress={() => setOpenSheet('options')} />
       </ChipGroup>
-      {openSheet === 'options' && (
-        <Sheet
-          isOpen
-          onClose={closeSheet}
-          title='Symptoms'
-          footer={<Button variant='secondary' icon={Plus} label='Add your own' onPress={() => setOpenSheet('new')} />}
-        >
-          <ChipGroup>{options.map(renderChip)}</ChipGroup>
-        </Sheet>
-      )}
-      <NewConditionPrompt isOpen={openSheet === 'new'} onClose={closeSheet} onCreated={onPress} />
+      {/* One Sheet holds both steps: iOS cannot present a modal while it dismisses another. */}
+      {openSheet !== null && <Sheet isOpen {...(openSheet === 'new' ? newConditionPrompt : getOptionsSheetProps())} />}
     </>
   )
 }

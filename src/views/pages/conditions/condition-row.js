@@ -10,7 +10,8 @@ import { selectConditionOptions } from '#core/conditions/selectors.js'
 import { SPACING } from '#styles/spacing.js'
 import { IconButton } from '#views/components/icon-button.js'
 import { ListRow } from '#views/components/list-row.js'
-import { TextPrompt } from '#views/components/visits/text-prompt.js'
+import { Sheet } from '#views/components/sheet.js'
+import { useTextPrompt } from '#views/components/visits/use-text-prompt.js'
 import { useCommand } from '#views/hooks/use-command.js'
 import { useToast } from '#views/hooks/use-toast.js'
 
@@ -20,6 +21,17 @@ export function ConditionRow ({ condition, hasDivider }) {
   const options = useSelector(selectConditionOptions)
   const [isRenaming, setIsRenaming] = useState(false)
   const { id, label } = condition
+
+  const renamePrompt = useTextPrompt({
+    title: 'Rename condition',
+    label: 'Name',
+    hint: 'Old visits keep the name they were recorded with.',
+    submitLabel: 'Save',
+    initialText: label,
+    schema: buildConditionLabelSchema(options.filter((option) => option.id !== id)),
+    onSubmit: (nextLabel) => runCommand(renameCondition(condition, nextLabel)),
+    onClose: () => setIsRenaming(false)
+  })
 
   async function removeCondition () {
     const { isDone } = await runCommand(deleteCondition(condition))
@@ -38,17 +50,7 @@ export function ConditionRow ({ condition, hasDivider }) {
   return (
     <>
       <ListRow title={label} trailing={buttons} hasDivider={hasDivider} />
-      <TextPrompt
-        isOpen={isRenaming}
-        onClose={() => setIsRenaming(false)}
-        title='Rename condition'
-        label='Name'
-        hint='Old visits keep the name they were recorded with.'
-        submitLabel='Save'
-        initialText={label}
-        schema={buildConditionLabelSchema(options.filter((option) => option.id !== id))}
-        onSubmit={(nextLabel) => runCommand(renameCondition(condition, nextLabel))}
-      />
+      <Sheet isOpen={isRenaming} {...renamePrompt} />
     </>
   )
 }

@@ -6,10 +6,11 @@ import { BUILT_IN_OPTIONS } from '#core/conditions/condition-options.js'
 import { selectConditions } from '#core/records/selectors.js'
 import { Button } from '#views/components/button.js'
 import { SectionLabel } from '#views/components/section-label.js'
+import { Sheet } from '#views/components/sheet.js'
 import { Tag } from '#views/components/tag.js'
 import { TagList } from '#views/components/tag-list.js'
 import { Text } from '#views/components/text.js'
-import { NewConditionPrompt } from '#views/components/visits/new-condition-prompt.js'
+import { useNewConditionPrompt } from '#views/components/visits/use-new-condition-prompt.js'
 import { PageLayout } from '#views/layouts/page-layout.js'
 
 import { ConditionRow } from './condition-row.js'
@@ -17,6 +18,7 @@ import { ConditionRow } from './condition-row.js'
 export function ConditionsPage () {
   const conditions = useSelector(selectConditions)
   const [isAdding, setIsAdding] = useState(false)
+  const newConditionPrompt = useNewConditionPrompt({ onClose: () => setIsAdding(false) })
   const hasConditions = conditions.length > 0
 
   return (
@@ -34,7 +36,7 @@ export function ConditionsPage () {
       ))}
       <SectionLabel label='Built in' detail={BUILT_IN_OPTIONS.length} />
       <TagList>{BUILT_IN_OPTIONS.map(({ id, label }) => <Tag key={id} variant='filled' label={label} />)}</TagList>
-      <NewConditionPrompt isOpen={isAdding} onClose={() => setIsAdding(false)} />
+      <Sheet isOpen={isAdding} {...newConditionPrompt} />
     </PageLayout>
   )
 }

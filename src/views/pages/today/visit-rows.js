@@ -7,7 +7,7 @@ import { useNavigate } from 'react-router-native'
 import { selectHorseEntry } from '#core/visits/selectors.js'
 import { HOUR_MS, MINUTE_MS } from '#shared/limits.js'
 import { describeMediaCounts } from '#shared/media-text.js'
-import { describeLateWriteUp, describeVisitTimes, formatVisitTime, joinParts } from '#shared/visit-text.js'
+import { describeLateWriteUp, describeStoredTimes, formatVisitTime, joinParts } from '#shared/visit-text.js'
 import { SPACING } from '#styles/spacing.js'
 import { createThemedStyles } from '#styles/theme.js'
 import { MAX_COMPACT_FONT_SCALE } from '#styles/typography.js'
@@ -80,7 +80,7 @@ export const FinishedVisitRow = memo(function FinishedVisitRow ({ visit, hasDivi
       title={horseName}
       subtitle={hasTags ? null : clientAndYard}
       leading={picture ? <MediaThumbnail media={picture} size={56} /> : <Initials name={horseName} size={56} />}
-      detail={hasEndTime ? describeVisitTimes(visit) : formatVisitTime(visit, visit.startedAt)}
+      detail={hasEndTime ? describeStoredTimes(visit) : formatVisitTime(visit, visit.startedAt)}
       hasDivider={hasDivider}
       onPress={openVisit}
     >

@@ -19,7 +19,8 @@ export function AuditEntryRow ({ entry, visit, isOwnVisit }) {
   const canRestore = useSelector((state) => isOwnVisit && selectCanRestore(state, entry))
   const { fieldLabel, oldText, newText } = entry
   const isConflict = entry.reason === 'conflict'
-  const hasOldText = oldText !== null || entry.field === 'deletedAt'
+  // A field's first value replaces nothing, unless it is a deletion.
+  const hasOldValue = oldText !== null || isConflict || entry.field === 'deletedAt'
 
   async function restoreValue () {
     const { isDone } = await runCommand(restoreOldValue(entry))
@@ -28,28 +29,29 @@ export function AuditEntryRow ({ entry, visit, isOwnVisit }) {
 
   return (
     <View style={styles.row}>
-      <View style={styles.heading}>
-        <EntryHeading
-          title={fieldLabel}
-          subtitle={joinParts([formatVisitTime(visit, entry.at, AUDIT_TIME_PATTERN), entry.authorName])}
-          style={styles.fill}
-        />
-        {canRestore && hasOldText && (
-          <Button variant='link' label='Restore' aria-label={`Restore ${fieldLabel}`} onPress={restoreValue} />
-        )}
-      </View>
-      {isConflict && (
-        <Text variant='detailStrong' color='warning'>Changed on two phones. The later change was kept.</Text>
-      )}
-      {(oldText !== null || isConflict) && (
-        <Value label={isConflict ? 'Other' : 'Was'} text={oldText} color='textSecondary' />
-      )}
+      <EntryHeading title={fieldLabel} visit={visit} time={entry.at} authorName={entry.authorName} />
+      {isConflict && <Text variant='detailStrong' color='warning'>Changed on two phones at once</Text>}
       <Value label={isConflict ? 'Kept' : 'Set to'} text={newText} />
+      {hasOldValue && (
+        <Value label={isConflict ? 'Other' : 'Was'} text={oldText} color='textSecondary'>
+          {canRestore && (
+            <Button
+              variant='link'
+              label='Restore'
+              aria-label={`Restore ${fieldLabel}`}
+              onPress={restoreValue}
+              style={styles.restore}
+            />
+          )}
+        </Value>
+      )}
     </View>
   )
 }
 
-export function EntryHeading ({ title, subtitle, style }) {
+export function EntryHeading ({ title, visit, time, authorName, style }) {
+  const subtitle = joinParts([formatVisitTime(visit, time, AUDIT_TIME_PATTERN), authorName])
+
   return (
     <View style={style}>
       <Text variant='name'>{title}</Text>
@@ -58,21 +60,23 @@ export function EntryHeading ({ title, subtitle, style }) {
   )
 }
 
-function Value ({ label, text, color = 'text' }) {
+function Value ({ label, text, color = 'text', children }) {
   const styles = useStyles()
 
   return (
     <View style={styles.value}>
       <Text variant='label' color='textMuted' style={styles.valueLabel}>{label}</Text>
       <Text selectable color={text === null ? 'textMuted' : color} style={styles.fill}>{text ?? 'Nothing'}</Text>
+      {children}
     </View>
   )
 }
 
 const useStyles = createThemedStyles((colors) => ({
   row: { gap: 6, paddingVertical: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   fill: { flex: 1 },
   value: { flexDirection: 'row', gap: SPACING.sm },
+  // Aligns the label with the value's first line, and keeps the full touch target.
+  restore: { alignSelf: 'flex-start', marginVertical: -13 },
   valueLabel: { minWidth: 56, paddingTop: 3 }
 }))

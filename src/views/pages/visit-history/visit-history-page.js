@@ -4,9 +4,9 @@ import { useSelector } from 'react-redux'
 
 import { selectPreferences } from '#core/preferences/selectors.js'
 import { selectAreVisitDetailsLoaded, selectVisitAuditEntries } from '#core/records/selectors.js'
-import { AUDIT_TIME_PATTERN, describeAuditEntries } from '#shared/audit-text.js'
+import { describeAuditEntries } from '#shared/audit-text.js'
 import { formatCalendarDate, getVisitDate } from '#shared/local-time.js'
-import { formatVisitTime, joinParts } from '#shared/visit-text.js'
+import { joinParts } from '#shared/visit-text.js'
 import { SPACING } from '#styles/spacing.js'
 import { useIsOwnRecord } from '#views/components/media/use-is-own-record.js'
 import { useVisitMedia } from '#views/components/media/use-visit-media.js'
@@ -36,7 +36,9 @@ function VisitHistory ({ visit, horse }) {
   const startEntry = (
     <EntryHeading
       title='Visit started'
-      subtitle={joinParts([formatVisitTime(visit, visit.startedAt, AUDIT_TIME_PATTERN), visit.authorName])}
+      visit={visit}
+      time={visit.startedAt}
+      authorName={visit.authorName}
       style={styles.start}
     />
   )

@@ -10,8 +10,9 @@ import { Button } from '#views/components/button.js'
 import { Chip } from '#views/components/chip.js'
 import { ChipGroup } from '#views/components/chip-group.js'
 import { SectionLabel } from '#views/components/section-label.js'
-import { TextPrompt } from '#views/components/visits/text-prompt.js'
+import { Sheet } from '#views/components/sheet.js'
 import { useEditVisit } from '#views/components/visits/use-edit-visit.js'
+import { useTextPrompt } from '#views/components/visits/use-text-prompt.js'
 import { useToast } from '#views/hooks/use-toast.js'
 
 const shoeTypeSchema = buildRequiredTextSchema(MAX_LABEL_LENGTH, 'Describe the shoe.')
@@ -24,6 +25,14 @@ export function ShoeSection ({ visit, hoofPosition }) {
   const saveChanges = useEditVisit(visit)
   const showToast = useToast()
   const [isPromptOpen, setIsPromptOpen] = useState(false)
+  const otherShoePrompt = useTextPrompt({
+    title: 'Another shoe',
+    label: 'In your own words',
+    submitLabel: 'Save',
+    schema: shoeTypeSchema,
+    onSubmit: saveShoeType,
+    onClose: () => setIsPromptOpen(false)
+  })
 
   const getShoeType = (position) => getHoof(visit, position).shoeType
   const shoeType = getShoeType(hoofPosition)
@@ -67,15 +76,7 @@ export function ShoeSection ({ visit, hoofPosition }) {
           ))}
         </View>
       )}
-      <TextPrompt
-        isOpen={isPromptOpen}
-        onClose={() => setIsPromptOpen(false)}
-        title='Another shoe'
-        label='In your own words'
-        submitLabel='Save'
-        schema={shoeTypeSchema}
-        onSubmit={saveShoeType}
-      />
+      <Sheet isOpen={isPromptOpen} {...otherShoePrompt} />
     </>
   )
 }

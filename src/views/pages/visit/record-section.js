@@ -21,12 +21,8 @@ import { useConfirm } from '#views/hooks/use-confirm.js'
 import { useToast } from '#views/hooks/use-toast.js'
 import { buildPath, PATHS } from '#views/paths.js'
 
-export function buildSharePath ({ id, horseId }) {
-  return buildPath(PATHS.createShare, { horseId }, { visitId: id })
-}
-
 // The visit as a record: its author, date, edit history, sharing and deletion.
-export function RecordSection ({ visit, horse }) {
+export function RecordSection ({ visit, horse, sharePath }) {
   const navigate = useNavigate()
   const isOwnVisit = useIsOwnRecord(visit)
   const getLinkProps = (path) => ({ hasChevron: true, onPress: () => navigate(path) })
@@ -36,7 +32,7 @@ export function RecordSection ({ visit, horse }) {
       <SectionLabel isAboveRows label='Record' detail={visit.authorName && `By ${visit.authorName}`} />
       {isOwnVisit && <WorkDateRow visit={visit} />}
       <ListRow icon={History} title='Edit history' {...getLinkProps(buildVisitPath(visit, PATHS.visitHistory))} />
-      <ListRow icon={Share} title='Share this visit' {...getLinkProps(buildSharePath(visit))} />
+      {sharePath && <ListRow icon={Share} title='Share this visit' {...getLinkProps(sharePath)} />}
       <ListRow
         icon={Rows3}
         title={`All of ${horse.name}’s visits`}

@@ -25,10 +25,11 @@ import { LastVisitSummary } from './last-visit-summary.js'
 import { NotesSection } from './notes-section.js'
 import { OtherOpenVisitBanner } from './other-open-visit-banner.js'
 import { ReadOnlySections } from './read-only-sections.js'
-import { buildSharePath, RecordSection } from './record-section.js'
+import { RecordSection } from './record-section.js'
 import { SoundnessSection } from './soundness-section.js'
 import { SymptomsSection } from './symptoms-section.js'
 import { TagsSection } from './tags-section.js'
+import { useSharePath } from './use-share-path.js'
 import { useEndVisit, useStartToast } from './use-visit-toasts.js'
 import { VisitStatus } from './visit-status.js'
 import { WorkSection } from './work-section.js'
@@ -41,15 +42,16 @@ function VisitView ({ visit, horse }) {
   const navigate = useNavigate()
   const now = useNow()
   const endVisit = useEndVisit(visit, horse)
+  const sharePath = useSharePath(visit, horse)
   const isOwnVisit = useIsOwnRecord(visit)
   const isOpen = getVisitStatus(visit, now) === 'open'
   const isInProgress = isOpen && isOwnVisit
   useStartToast(visit)
 
-  const openShare = () => navigate(buildSharePath(visit))
+  const openShare = () => navigate(sharePath)
   const headerRight = isInProgress
     ? <Button variant='secondary' label='End visit' onPress={endVisit} style={styles.endButton} />
-    : <IconButton icon={Share} label='Share' onPress={openShare} style={styles.shareButton} />
+    : sharePath && <IconButton icon={Share} label='Share' onPress={openShare} style={styles.shareButton} />
 
   return (
     <PageLayout
@@ -67,7 +69,7 @@ function VisitView ({ visit, horse }) {
       </View>
       <VisitStatus visit={visit} now={now} />
       {isOwnVisit ? <EditableSections visit={visit} isOpen={isOpen} /> : <ReadOnlySections visit={visit} />}
-      <RecordSection visit={visit} horse={horse} />
+      <RecordSection visit={visit} horse={horse} sharePath={sharePath} />
     </PageLayout>
   )
 }

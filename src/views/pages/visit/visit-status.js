@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 
-import { getVisitStatus, isVisitEditedLater } from '#shared/visit-status.js'
-import { describeLateWriteUp, describeVisitTimes } from '#shared/visit-text.js'
+import { getVisitStatus, isVisitClosedAutomatically, isVisitEditedLater } from '#shared/visit-status.js'
+import { describeLateWriteUp, describeStoredTimes } from '#shared/visit-text.js'
 import { SPACING } from '#styles/spacing.js'
 import { Tag } from '#views/components/tag.js'
+import { TagList } from '#views/components/tag-list.js'
 import { Text } from '#views/components/text.js'
 
 // When the visit was recorded, and whether it changed afterwards. An open visit has its start time in the header.
@@ -14,25 +15,18 @@ export function VisitStatus ({ visit, now }) {
 
   return (
     <View style={styles.status}>
+      {lateWriteUp !== null && <Text variant='mono' color='textSecondary'>{lateWriteUp}</Text>}
       {isClosed && (
-        <View style={styles.times}>
-          <Text variant='mono' color='textSecondary'>{describeVisitTimes(visit, now)}</Text>
+        <TagList>
+          <Tag variant='filled' label={describeStoredTimes(visit)} />
+          {isVisitClosedAutomatically(visit, now) && <Tag variant='filled' label='Closed automatically' />}
           {isVisitEditedLater(visit) && <Tag variant='filled' label='Edited later' />}
-        </View>
+        </TagList>
       )}
-      {Boolean(lateWriteUp) && <Text variant='mono' color='textSecondary'>{lateWriteUp}</Text>}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  status: { gap: SPACING.xs, marginTop: SPACING.md },
-  times: {
-    minHeight: SPACING.xl,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.xs
-  }
+  status: { gap: SPACING.sm, marginTop: SPACING.lg }
 })

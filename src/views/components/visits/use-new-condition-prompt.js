@@ -6,9 +6,10 @@ import { buildConditionLabelSchema } from '#core/conditions/condition-options.js
 import { selectConditionOptions } from '#core/conditions/selectors.js'
 import { useCommand } from '#views/hooks/use-command.js'
 
-import { TextPrompt } from './text-prompt.js'
+import { useTextPrompt } from './use-text-prompt.js'
 
-export function NewConditionPrompt ({ isOpen, onClose, onCreated }) {
+// Returns the props of a Sheet that adds one of the farrier's own conditions.
+export function useNewConditionPrompt ({ onClose, onCreated }) {
   const runCommand = useCommand()
   const options = useSelector(selectConditionOptions)
   const schema = useMemo(() => buildConditionLabelSchema(options), [options])
@@ -19,15 +20,7 @@ export function NewConditionPrompt ({ isOpen, onClose, onCreated }) {
     return outcome
   }
 
-  return (
-    <TextPrompt
-      isOpen={isOpen}
-      onClose={onClose}
-      title='Add a condition'
-      label='Name'
-      submitLabel='Add'
-      schema={schema}
-      onSubmit={addCondition}
-    />
-  )
+  return useTextPrompt({
+    title: 'Add a condition', label: 'Name', submitLabel: 'Add', schema, onSubmit: addCondition, onClose
+  })
 }
