@@ -8,6 +8,7 @@ import { SECOND_MS } from '../shared/limits.js'
 import { parseHttpsUrl } from './service-url.js'
 
 const MAX_RETRY_COUNT = 3
+const KEY_PATTERN = /^[\w/-]+$/
 const REPEATED_ELEMENTS = ['Contents', 'Upload', 'Part']
 
 const xmlParser = new XMLParser({
@@ -17,8 +18,12 @@ const xmlParser = new XMLParser({
   isArray: (name) => REPEATED_ELEMENTS.includes(name)
 })
 
-function buildRequestError ({ method, key }, statusCode, errorCode) {
-  return new Error(`S3 request failed: method=${method}, key=${key}, statusCode=${statusCode}, errorCode=${errorCode}`)
+function buildRequestError ({ method, key }, details) {
+  return new Error(`S3 request failed: method=${method}, key=${key}, ${details}`)
+}
+
+function buildResponseError (request, statusCode, errorCode) {
+  return buildRequestError(request, `statusCode=${statusCode}, errorCode=${errorCode}`)
 }
 
 export function createS3Client (config) {
@@ -39,7 +44,11 @@ export function createS3Client (config) {
     return parseHttpsUrl('S3_ENDPOINT', config.s3Endpoint)
   }
 
+  // URL parsing gives '..', '\', '%' and '?' a meaning, so a key that held one could address another object.
   function buildUrl (key, query = {}) {
+    if (key !== undefined && !KEY_PATTERN.test(key)) {
+      throw new Error(`Invalid object key: key=${key}, expected only letters, digits, '_', '-' and '/'`)
+    }
     const url = new URL(key ? `/${config.s3Bucket}/${key}` : `/${config.s3Bucket}`, getEndpointUrl())
     for (const [name, value] of Object.entries(query)) {
       if (value !== undefined) url.searchParams.set(name, value)
@@ -47,19 +56,32 @@ export function createS3Client (config) {
     return url.href
   }
 
+  // aws4fetch retries 429 and 5xx, but not a dropped connection, which is common after an instance has been idle.
+  async function fetchResponse (request) {
+    const { method, key, query, headers, body } = request
+    const url = buildUrl(key, query)
+    const awsClient = createAwsClient()
+    for (let retryCount = 0; ; retryCount++) {
+      try {
+        return await awsClient.fetch(url, { method, headers, body })
+      } catch (error) {
+        if (retryCount === MAX_RETRY_COUNT) throw buildRequestError(request, `cause=${error.cause?.code ?? error.name}`)
+      }
+    }
+  }
+
   // request is { method, key, query, headers, body }; without key it addresses the bucket.
   async function sendRequest (request, acceptedStatusCodes = []) {
-    const { method, key, query, headers, body } = request
-    const response = await createAwsClient().fetch(buildUrl(key, query), { method, headers, body })
+    const response = await fetchResponse(request)
     if (response.ok || acceptedStatusCodes.includes(response.status)) return response
-    throw buildRequestError(request, response.status, xmlParser.parse(await response.text()).Error?.Code)
+    throw buildResponseError(request, response.status, xmlParser.parse(await response.text()).Error?.Code)
   }
 
   // Resolves the content of the root element. A copy or a completion can report an error with status 200.
   async function requestXml (request) {
     const response = await sendRequest(request)
     const body = xmlParser.parse(await response.text())
-    if (body.Error) throw buildRequestError(request, response.status, body.Error.Code)
+    if (body.Error) throw buildResponseError(request, response.status, body.Error.Code)
     return Object.values(body)[0]
   }
 
