@@ -117,7 +117,7 @@ test('share page: works for its reader', async ({ account, openDevice, browser, 
     const plainContext = await browser.newContext({ javaScriptEnabled: false })
     const plainPage = await openLink(plainContext, url)
     await expect(plainPage.getByText(photos[2].sha256)).toBeVisible()
-    await expect(plainPage.getByText('Check a file')).toBeHidden()
+    await expect(plainPage.getByText('Have a copy?')).toBeHidden()
     await plainContext.close()
   })
 })

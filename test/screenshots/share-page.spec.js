@@ -7,7 +7,9 @@ import { restartApp } from '../e2e/support/device.js'
 import { expect, test } from '../e2e/support/fixtures.js'
 import { findSamplePhoto, getButton } from '../e2e/support/media.js'
 import { addHorseWithThreeVisits, createLink, openLink } from '../e2e/support/shares.js'
+import { addBiscuit, WEEK_MS } from '../e2e/support/visits.js'
 import { captureScreen } from './support/capture-screen.js'
+import { LONG_HORSE_NAME } from './support/visit-records.js'
 
 const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView())
 
@@ -44,6 +46,7 @@ test('share page', async ({ account, openDevice, context }) => {
 
   await page.setViewportSize({ width: 1280, height: 800 })
   await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, 'share-page.light.1280.png'), fullPage: true })
+  await page.pdf({ path: path.join(SCREENSHOT_DIRECTORY, 'share-page.pdf'), format: 'A4' })
 
   await page.goto(`${url}x`)
   await captureScreen(page, 'share-page-unavailable')
@@ -58,4 +61,14 @@ test('share page', async ({ account, openDevice, context }) => {
   await getButton(page, 'Open records').click()
   await expect(page.getByRole('alert')).toBeVisible()
   await captureScreen(page, 'share-page-team-code-error')
+})
+
+test('share page with 200 visits', async ({ account, openDevice, context }) => {
+  const horse = addBiscuit(account, { name: LONG_HORSE_NAME })
+  for (let index = 0; index < 200; index += 1) {
+    account.addVisit(horse, { startedAt: Date.now() - (index + 1) * 3 * WEEK_MS, workType: 'trim' })
+  }
+  const url = await createLink(await openDevice(account, { path: `/horses/${horse.id}/share` }))
+
+  await captureScreen(await openLink(context, `${url}?page=2`), 'share-page-overflow')
 })

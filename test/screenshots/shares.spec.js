@@ -13,7 +13,7 @@ import { LONG_HORSE_NAME } from './support/visit-records.js'
 // The list is in order of ageMs, youngest first.
 function addShare (account, ageMs, fields) {
   const { id: ownerId } = account.user
-  const defaults = { horseName: 'Biscuit', firstVisitDate: '2025-12-02', lastVisitDate: '2026-01-13' }
+  const defaults = { horseName: 'Biscuit', visitIds: ['visit-1', 'visit-2'], firstVisitDate: '2026-12-01' }
   const identity = { id: `${ownerId}-${ageMs}`, ownerId, createdAt: Date.now() - ageMs }
   account.addRecord('shares', buildShare({ ...identity, ...defaults, ...fields }))
 }
@@ -77,7 +77,7 @@ test('shared links', async ({ account, openDevice }) => {
   await captureScreen(page, 'shares-empty')
 
   addShare(account, 1, { viewCount: 3, includeNotes: true })
-  addShare(account, 2, { horseName: LONG_HORSE_NAME, recipientType: 'client', firstVisitDate: '2026-01-13' })
+  addShare(account, 2, { horseName: LONG_HORSE_NAME, recipientType: 'client' })
   addShare(account, 3, { horseName: 'Monty', recipientType: 'team', expiresAt: Date.now() - DAY_MS, viewCount: 1 })
   addShare(account, 4, { horseName: 'Pepper', revokedAt: Date.now() - WEEK_MS })
   await account.save()

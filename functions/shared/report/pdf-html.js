@@ -10,7 +10,7 @@ import { buildColorVariables, buildFontFaces, REPORT_STYLES } from './report-sty
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:"
 
 const PDF_STYLES = `
-:root { font-size: 13px; --preview: 10.5rem }
+:root { font-size: 13px; --preview: 13.5rem }
 @page {
   margin: 16mm 16mm 18mm;
   @bottom-left { content: 'Clinch'; font: 600 10px report-mono; color: ${LIGHT_COLORS.textMuted} }
@@ -18,8 +18,7 @@ const PDF_STYLES = `
     color: ${LIGHT_COLORS.textMuted} }
 }
 .visit, .about { margin-top: 1.75rem }
-.record .facts { columns: 2; column-gap: 2rem }
-.facts > div { break-inside: avoid }
+.audio .placeholder { height: 100% }
 `
 
 function buildStyles () {

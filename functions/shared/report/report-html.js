@@ -11,12 +11,18 @@ export function renderBrand () {
 }
 
 export function renderLabel (text, detail) {
-  return html`<span class="label"><span>${text}</span>${detail && html`<span>${detail}</span>`}</span>`
+  return html`<span class="label"><span>${text}</span>${detail && html`<span>${renderParts(detail)}</span>`}</span>`
 }
 
-export function renderFacts (facts) {
-  const rows = facts.map(({ label, value }) => html`<div><dt>${label}</dt><dd>${value}</dd></div>`)
-  return html`<dl class="facts">${rows}</dl>`
+// Text made by joinParts wraps between its parts, rather than inside one.
+function renderParts (text) {
+  const parts = text.split(/(?<= ·) /)
+  return parts.length === 1 ? text : parts.map((part) => html`<span class="part">${part}</span> `)
+}
+
+function renderFacts (facts) {
+  const rows = facts.map(({ label, value }) => html`<div><dt>${label}</dt><dd>${renderParts(value)}</dd></div>`)
+  return facts.length > 0 && html`<dl class="facts">${rows}</dl>`
 }
 
 function renderMarks (marks) {
@@ -26,7 +32,7 @@ function renderMarks (marks) {
 // facts describe the document itself: who made it, and when.
 export function renderReportHeading (report, facts) {
   return html`<div class="heading"><h1>${report.title}</h1>
-<p class="summary">${report.dateRange}<br>${report.summary}</p>${renderFacts(facts)}</div>`
+<p class="summary">${report.dateRange}<br>${renderParts(report.summary)}</p>${renderFacts(facts)}</div>`
 }
 
 function renderMediaItem (item, renderPreview) {
@@ -48,7 +54,8 @@ export function renderVisitSection (section, { renderPreview, showHorseName = fa
   const { notes, mediaItems, edits } = section
   return html`<article class="visit"><div class="record"><header>
 <h2>${section.date}${showHorseName && ` · ${section.horseName}`}</h2><p class="summary">${section.times}</p></header>
-${renderMarks(section.marks)}${renderFacts(section.facts)}</div>
+${renderMarks(section.marks)}
+<div class="columns">${renderFacts(section.facts)}${renderFacts(section.hoofFacts)}</div></div>
 ${notes && html`<div class="notes"><h3>${renderLabel('Notes')}</h3><p class="text">${notes}</p></div>`}
 ${mediaItems.length > 0 && html`<h3>${renderLabel('Media', section.mediaSummary)}</h3>
 <ol class="media">${mediaItems.map((item) => renderMediaItem(item, renderPreview))}</ol>`}

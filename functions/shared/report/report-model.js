@@ -34,17 +34,19 @@ function listPresentFacts (factsByLabel) {
   return Object.entries(factsByLabel).filter(([, value]) => value).map(([label, value]) => ({ label, value }))
 }
 
-function listVisitFacts (visit, toeLengthUnit) {
-  const hoofFacts = HOOF_POSITIONS.map((position) => {
-    const hoof = getHoof(visit, position)
-    return [HOOF_LABELS[position], joinParts([hoof.shoeType, describeMeasurements(hoof, toeLengthUnit)])]
-  })
+function describeFindings (visit) {
   return {
     Work: describeWork(visit),
     Soundness: describeSoundness(visit),
-    Symptoms: joinParts(listVisitConditions(visit).map(describeCondition)),
-    ...Object.fromEntries(hoofFacts)
+    Symptoms: joinParts(listVisitConditions(visit).map(describeCondition))
   }
+}
+
+function listHoofFacts (visit, toeLengthUnit) {
+  return listPresentFacts(Object.fromEntries(HOOF_POSITIONS.map((position) => {
+    const hoof = getHoof(visit, position)
+    return [HOOF_LABELS[position], joinParts([hoof.shoeType, describeMeasurements(hoof, toeLengthUnit)])]
+  })))
 }
 
 function buildMediaItem (media, visit, transcript) {
@@ -93,9 +95,10 @@ function buildVisitSection (source, { includeNotes, includeHistory, toeLengthUni
     facts: listPresentFacts({
       Farrier: visit.authorName,
       Client: clientName,
-      ...(isMediaOnly ? {} : listVisitFacts(visit, toeLengthUnit)),
+      ...(isMediaOnly ? {} : describeFindings(visit)),
       Received: describeReceipt(visit, visit)
     }),
+    hoofFacts: isMediaOnly ? [] : listHoofFacts(visit, toeLengthUnit),
     notes: hasNotes ? visit.notes.trim() : '',
     mediaSummary: describeMediaCounts(media),
     mediaItems: [...media]

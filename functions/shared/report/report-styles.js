@@ -38,11 +38,15 @@ h3, .edits { margin-top: 1.5rem }
 .heading .summary { margin: .5rem 0 1rem }
 .facts > div { display: flex; align-items: baseline; padding: .1875rem 0 }
 dt { flex: 0 0 6.75rem; font: .875rem/1.4 var(--mono); color: var(--textMuted) }
-dd { flex: 1; min-width: 0; white-space: pre-wrap }
+dd { flex: 1; min-width: 0 }
+.edits dd { white-space: pre-wrap }
 .visit { margin-top: 2.5rem; padding-top: 1rem; border-top: 1px solid var(--text) }
 .visit header { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between }
 .visit h2 { margin-right: 1rem }
-.record .facts { margin-top: .75rem }
+.columns { display: flex; flex-wrap: wrap; align-items: flex-start; column-gap: 2rem; margin-top: .75rem }
+.columns > * { flex: 1 1 18rem; min-width: 0 }
+.columns > :first-child { flex-grow: 3 }
+.part { display: inline-block }
 .marks span { display: inline-block; margin-top: .5rem; padding: .1875rem .5rem; font: 600 .8125rem/1.3 var(--mono);
   color: var(--warning); background: var(--warningMuted) }
 .text { margin-top: .5rem; white-space: pre-wrap }

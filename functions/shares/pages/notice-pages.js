@@ -55,6 +55,6 @@ export function buildCodePage ({ sharePath, email, errorMessage }) {
     status: errorMessage ? 400 : 200,
     title: 'Check your email',
     message: html`If <b>${email}</b> is in the team, we have sent it a 6-digit code. It works for 10 minutes.`,
-    form: html`${form}<p><a class="original" href="${sharePath}">Change email or send again</a></p>`
+    form: html`${form}<p><a class="link" href="${sharePath}">Change email or send again</a></p>`
   })
 }

@@ -52,7 +52,6 @@ for (const group of document.querySelectorAll('.speeds')) {
       button.setAttribute('aria-pressed', Number(button.value) === video.playbackRate)
     })
   }
-  group.hidden = false
 }
 
 document.querySelector('.print').addEventListener('click', () => print())
@@ -60,5 +59,5 @@ addEventListener('beforeprint', () => {
   for (const details of document.querySelectorAll('details')) details.open = true
   for (const image of document.images) image.loading = 'eager'
 })
-checkSection.hidden = false
+for (const element of document.querySelectorAll('[hidden]')) element.hidden = false
 `

@@ -16,20 +16,24 @@ a { color: inherit }
 .button.primary { min-height: 3.5rem; border: 0; background: var(--accent); color: var(--onAccent) }
 .button input { position: absolute; width: 1px; height: 1px; opacity: 0 }
 .actions { display: flex; flex-wrap: wrap; gap: .5rem; margin-top: 1rem }
-.check { margin-top: 1.5rem }
+.check { margin-top: 2.5rem }
 .check > p { margin-top: .5rem; color: var(--textSecondary) }
 .result:not(:empty) { margin-top: 1rem; padding: .75rem 1rem; border: 1px solid; background: var(--surface) }
 .result.match { color: var(--success) }
 .result.mismatch, .error { color: var(--error) }
 .result > * { display: block }
+.result a { padding: .5rem 0 }
 .result code { margin-top: .25rem; font: .8125rem/1.4 var(--mono); word-break: break-all }
-.original { display: inline-block; padding: .875rem 0; margin-bottom: -.875rem; font: .875rem/1.4 var(--mono) }
+.link { display: inline-block; padding: .875rem 0; margin-right: 1.5rem; border: 0; background: none; color: inherit;
+  font: .875rem/1.45 var(--mono); text-decoration: underline; cursor: pointer }
+.tools { margin-bottom: -1.75rem }
 .preview a { display: block }
 .item.video, .item.audio { display: block }
 .video .preview, .audio .preview { margin-bottom: .75rem }
 .video .placeholder, .audio .placeholder { height: 3.5rem }
 video { display: block; width: 100%; height: min(28rem, 70vw); background: ${DARK_COLORS.background} }
 audio { display: block; width: 100% }
+audio::-webkit-media-controls-enclosure { border-radius: 0; background: var(--surfaceMuted) }
 .speeds { display: flex; margin-top: .5rem }
 .speeds button { flex: 1; font-weight: 400 }
 .speeds button + button { border-left: 0 }
@@ -37,8 +41,9 @@ audio { display: block; width: 100% }
   background: var(--text) }
 li:target { outline: 2px solid var(--success); outline-offset: .25rem }
 .edits summary { padding: 1rem 0; margin: -1rem 0 -.5rem; cursor: pointer }
-.edits summary .label > :last-child::after { content: ' +' }
-.edits[open] summary .label > :last-child::after { content: ' −' }
+.edits summary .label > :last-child { color: var(--text); text-decoration: underline }
+.edits summary .label > :last-child::before { content: 'Show ' }
+.edits[open] summary .label > :last-child::before { content: 'Hide ' }
 .pages { margin-top: 2.5rem }
 .pages .button { flex: 1; white-space: nowrap }
 .notice { max-width: 26rem; margin-top: 4rem }
@@ -49,27 +54,24 @@ form { display: grid; margin-top: 1.5rem }
 form label { margin-bottom: .5rem }
 form input { width: 100%; min-height: 3.5rem; padding: 0 .75rem; border: 1px solid var(--border); border-radius: 0;
   background: var(--surface); color: var(--text); font: 1.0625rem var(--sans) }
+form input:focus-visible { outline-offset: -2px }
 form [name=code] { font: 600 1.5rem var(--mono); letter-spacing: .5em }
 form [aria-invalid] { border-color: var(--error) }
 form .button { margin-top: 1.5rem }
 @media screen and (prefers-color-scheme: dark) { ${buildColorVariables(DARK_COLORS)} }
-@media screen and (min-width: 48rem) {
-  body { padding-top: 2.5rem }
-  .record .facts { columns: 2; column-gap: 2rem }
-  .facts > div { break-inside: avoid }
-}
+@media screen and (min-width: 48rem) { body { padding-top: 2.5rem } }
 @media screen and (max-width: 47.99rem) {
   .item { display: block }
   .preview { margin-bottom: .75rem }
-  .preview img { height: min(24rem, 62vw) }
+  .preview img { height: min(24rem, 75vw - 1.5rem) }
   .placeholder { height: 3.5rem }
-  .hash code { max-width: 32.5ch }
+  .hash code, .result code { max-width: 32.5ch }
   .actions .button { flex: 1; white-space: nowrap }
 }
 @media print {
-  :root { font-size: 13px; --preview: 10.5rem; background: none; color-scheme: light }
+  :root { font-size: 13px; --preview: 13.5rem; background: none; color-scheme: light }
   body { padding: 0 }
-  .check, .speeds, .original, .pages .actions, audio { display: none }
+  .check, .speeds, .tools, .pages .actions, audio { display: none }
   .item.video { display: grid }
   video { height: calc(var(--preview) * .75) }
 }

@@ -1,13 +1,12 @@
 // The page of a share's records. A long share is split into pages, so that each stays light on a weak signal.
 
-import { formatCount } from '../../shared/format-count.js'
 import { html } from '../../shared/html.js'
 import {
   renderEvidenceNote, renderLabel, renderReportHeading, renderVisitSection
 } from '../../shared/report/report-html.js'
 
-// With the styles, script and heading, a page stays under 60 KB unless a single visit exceeds this by itself.
-const MAX_SECTIONS_BYTE_SIZE = 40000
+// With the styles, script and heading, this keeps a page under 60 KB. A single text is never divided.
+const MAX_BLOCKS_BYTE_SIZE = 40000
 const PLAYBACK_RATES = [0.25, 0.5, 1]
 
 function renderPreview (item, sharePath) {
@@ -28,19 +27,38 @@ src="${originalUrl}"></video><div class="speeds" role="group" aria-label="Speed"
   return html`<a href="${originalUrl}"><img loading="lazy" alt="${item.title}" src="${thumbnailUrl}"></a>`
 }
 
-// Returns pages, each a list of { section, markup }. A visit is never split.
+// Divides a section's media and edits between it and a continuation.
+function halveSection (section) {
+  const { mediaItems, edits } = section
+  const firstCount = Math.floor((mediaItems.length + edits.length) / 2)
+  const firstEditCount = Math.max(firstCount - mediaItems.length, 0)
+  const continuation = { ...section, marks: ['Continued'], facts: [], hoofFacts: [], notes: '' }
+  return [
+    { ...section, mediaItems: mediaItems.slice(0, firstCount), edits: edits.slice(0, firstEditCount) },
+    { ...continuation, mediaItems: mediaItems.slice(firstCount), edits: edits.slice(firstEditCount) }
+  ]
+}
+
+// Returns [{ section, markup, byteSize }], with more than one element only for a visit too large for a page.
+function renderBlocks (section, sharePath) {
+  const markup = renderVisitSection(section, { renderPreview: (item) => renderPreview(item, sharePath) })
+  const byteSize = Buffer.byteLength(String(markup))
+  const isDivisible = section.mediaItems.length + section.edits.length > 1
+  if (byteSize <= MAX_BLOCKS_BYTE_SIZE || !isDivisible) return [{ section, markup, byteSize }]
+  return halveSection(section).flatMap((half) => renderBlocks(half, sharePath))
+}
+
+// Returns pages, each a list of blocks.
 function paginateSections (report, sharePath) {
   const pages = []
   let pageByteSize = Infinity
-  for (const section of report.sections) {
-    const markup = renderVisitSection(section, { renderPreview: (item) => renderPreview(item, sharePath) })
-    const byteSize = Buffer.byteLength(String(markup))
-    if (pageByteSize + byteSize > MAX_SECTIONS_BYTE_SIZE) {
+  for (const block of report.sections.flatMap((section) => renderBlocks(section, sharePath))) {
+    if (pageByteSize + block.byteSize > MAX_BLOCKS_BYTE_SIZE) {
       pages.push([])
       pageByteSize = 0
     }
-    pages.at(-1).push({ section, markup })
-    pageByteSize += byteSize
+    pages.at(-1).push(block)
+    pageByteSize += block.byteSize
   }
   return pages
 }
@@ -51,7 +69,7 @@ function getPagePath (sharePath, pageIndex) {
 
 function renderPageLinks (pages, pageIndex, sharePath) {
   const renderLink = (text, path) => html`<a class="button" href="${path}">${text}</a>`
-  const label = renderLabel(`Page ${pageIndex + 1} of ${pages.length}`, formatCount(pages[pageIndex].length, 'visit'))
+  const label = renderLabel(`Page ${pageIndex + 1} of ${pages.length}`)
   return html`<div class="pages">${label}<p class="actions">
 ${pageIndex > 0 && renderLink('Earlier', getPagePath(sharePath, pageIndex - 1))}
 ${pageIndex < pages.length - 1 && renderLink('Later', getPagePath(sharePath, pageIndex + 1))}
@@ -59,10 +77,11 @@ ${renderLink('Show all', `${sharePath}?page=all`)}</p></div>`
 }
 
 function renderFileCheck (sharePath) {
-  return html`<section class="check" data-index-url="${sharePath}/files" hidden><h2>${renderLabel('Have a copy?')}</h2>
+  return html`<section id="check" class="check" data-index-url="${sharePath}/files" hidden>
+<h2>${renderLabel('Have a copy?')}</h2>
 <p>Check that a photo, video or voice note is the one recorded here. The file stays on your device.</p>
-<div class="actions"><label class="button">Check a file<input type="file"></label>
-<button class="button print">Print</button></div><div class="result" role="status"></div></section>`
+<div class="actions"><label class="button">Check a file<input type="file"></label></div>
+<div class="result" role="status"></div></section>`
 }
 
 // requestedPage is the `page` query parameter: a number from 1, 'all' or undefined.
@@ -74,7 +93,9 @@ export function buildReportPage ({ report, facts, sharePath, requestedPage }) {
   return {
     title: report.title,
     hasScript: true,
-    body: html`${renderReportHeading(report, facts)}${pageLinks}${pages[pageIndex].map(({ markup }) => markup)}
+    body: html`${renderReportHeading(report, facts)}
+<p class="tools" hidden><a class="link" href="#check">Check a file</a><button class="link print">Print</button></p>
+${pageLinks}${pages[pageIndex].map(({ markup }) => markup)}
 ${pageLinks}${renderFileCheck(sharePath)}${renderEvidenceNote()}`
   }
 }

@@ -4,7 +4,7 @@ import { createSelector } from '@reduxjs/toolkit'
 
 import { sortByName } from '#core/clients/client-entries.js'
 import {
-  selectClients, selectHorses, selectStoredClients, selectStoredHorses, selectVisitsByHorseId
+  selectClients, selectHorses, selectHorseVisits, selectStoredClients, selectStoredHorses, selectVisitsByHorseId
 } from '#core/records/selectors.js'
 import { isFormerOwnerVisit } from '#core/shares/share-selection.js'
 import { selectQueueItems } from '#core/sync/selectors.js'
@@ -36,8 +36,8 @@ function isInRange (visit, { startDate, endDate, clientId }) {
 }
 
 const selectHorseEntries = createSelector(
-  [(state, { horseId }) => selectVisitsByHorseId(state)[horseId], selectHorses, selectStoredClients],
-  (visitsById, horses, clients) => buildEntries(listLiveVisits(visitsById), horses, clients)
+  [(state, { horseId }) => selectHorseVisits(state, horseId), selectHorses, selectStoredClients],
+  buildEntries
 )
 
 const selectRangeEntries = createSelector(

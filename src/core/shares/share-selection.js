@@ -12,6 +12,11 @@ export function isMediaTicked ({ isVisitTicked, mediaChoices }, media) {
   return mediaChoices[media.id] ?? (isVisitTicked && media.kind !== 'audio')
 }
 
+// Yard talk would travel with such a video.
+export function mayHaveSound (media) {
+  return media.kind === 'video' && media.hasAudio
+}
+
 // True, false, or 'mixed' when media is shared without its visit.
 export function getTickState ({ isVisitTicked, mediaChoices }) {
   if (isVisitTicked) return true

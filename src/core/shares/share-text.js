@@ -5,6 +5,8 @@ import { formatLocalTime } from '#shared/local-time.js'
 import { getShareStatus } from '#shared/share-status.js'
 import { joinParts } from '#shared/visit-text.js'
 
+const EXPIRY_PATTERNS = { active: "'Until' d MMM", expired: "'Expired' d MMM yyyy", revoked: "'Revoked' d MMM yyyy" }
+
 // '2 visits · 7 files · No notes'.
 export function describeShareContents ({ visitIds, mediaIds, includeNotes }) {
   return joinParts([
@@ -14,10 +16,10 @@ export function describeShareContents ({ visitIds, mediaIds, includeNotes }) {
   ])
 }
 
-// 'Until 26 Jan', 'Expired 26 Jan' or 'Revoked 14 Jan'.
+// 'Until 26 Jan', 'Expired 26 Jan 2027' or 'Revoked 14 Jan 2027'.
 export function describeShareExpiry (share, now, utcOffsetMinutes) {
-  const label = { active: 'Until', expired: 'Expired', revoked: 'Revoked' }[getShareStatus(share, now)]
-  return `${label} ${formatLocalTime(share.revokedAt ?? share.expiresAt, utcOffsetMinutes, 'd MMM')}`
+  const pattern = EXPIRY_PATTERNS[getShareStatus(share, now)]
+  return formatLocalTime(share.revokedAt ?? share.expiresAt, utcOffsetMinutes, pattern)
 }
 
 export function describeShareViews ({ viewCount }) {

@@ -78,13 +78,13 @@ test('shows the time at which the server received a photo', async () => {
   expect(await readPage()).toContain('13 Jan 2027, 18:04:05')
 })
 
-describe('a share of 60 visits', () => {
+describe('a share of 60 visits, one of them with 120 photos', () => {
   const visits = Array.from({ length: 60 }, (_, index) => (
     buildVisit({ id: `visit-${index}`, startedAt: DEFAULT_TIME - (60 - index) * DAY_MS, notes: 'Trimmed. '.repeat(40) })
   ))
-  const media = visits.flatMap(({ id: visitId }) => (
-    [1, 2, 3].map((number) => buildMedia({ id: `${visitId}-${number}`, visitId }))
-  ))
+  const media = visits.flatMap(({ id }) => Array.from({ length: id === 'visit-9' ? 120 : 3 }, (_, index) => (
+    buildMedia({ id: `${id}-${index + 1}`, visitId: id })
+  )))
   let token
 
   beforeEach(async () => {

@@ -27,24 +27,30 @@ test('orders visits by the date of the work', () => {
 })
 
 test('lists the facts that a visit records, and omits empty ones', () => {
-  const visit = buildVisit({
-    workType: 'fronts', vetAdvised: true, lfShoeType: 'Egg bar', lfToeLengthMm: 88.9, lfConditionIds: ['thrush']
-  })
+  const visit = buildVisit({ workType: 'fronts', vetAdvised: true, lfConditionIds: ['thrush'] })
 
-  expect(buildSection({ visit }, { toeLengthUnit: 'in' }).facts).toEqual([
+  expect(buildSection({ visit }).facts).toEqual([
     { label: 'Farrier', value: 'Tom Reed' },
     { label: 'Work', value: 'Fronts' },
     { label: 'Soundness', value: 'Vet advised' },
     { label: 'Symptoms', value: 'Thrush LF' },
-    { label: 'Left fore', value: 'Egg bar · 3.5 in' },
     { label: 'Received', value: '12 Jan 2027, 09:00:00' }
   ])
 })
 
-test('withholds the findings of a visit whose media alone is shared', () => {
-  const visit = buildVisit({ workType: 'fronts', soundnessAfter: 'lame' })
+test('gives a hoof’s shoe and measurements in the chosen unit', () => {
+  const visit = buildVisit({ lfShoeType: 'Egg bar', lfToeLengthMm: 88.9 })
 
-  expect(buildSection({ visit, isMediaOnly: true }).facts.map(({ label }) => label)).toEqual(['Farrier', 'Received'])
+  expect(buildSection({ visit }, { toeLengthUnit: 'in' }).hoofFacts)
+    .toEqual([{ label: 'Left fore', value: 'Egg bar · 3.5 in' }])
+})
+
+test('withholds the findings of a visit whose media alone is shared', () => {
+  const visit = buildVisit({ workType: 'fronts', soundnessAfter: 'lame', lfShoeType: 'Egg bar' })
+
+  const { facts, hoofFacts } = buildSection({ visit, isMediaOnly: true })
+
+  expect([...facts, ...hoofFacts].map(({ label }) => label)).toEqual(['Farrier', 'Received'])
 })
 
 test.each([[0, 'UTC'], [-480, 'UTC−8'], [330, 'UTC+5:30']])('labels offset %i as %s', (utcOffsetMinutes, label) => {

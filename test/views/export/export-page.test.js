@@ -92,7 +92,7 @@ describe('an original that cannot be downloaded', () => {
     const services = await renderExport({ media: [PHOTO, video], localMedia: [PHOTO] })
     await press('Zip', 'radio')
     await press('Export zip')
-    await findHeading('1 file missing')
+    await findHeading('Couldn’t get 1 file')
     return services
   }
 

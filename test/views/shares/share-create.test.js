@@ -95,6 +95,16 @@ test('marks a video that may have sound', async () => {
   expect(await screen.findByText('Video may have sound')).toBeOnTheScreen()
 })
 
+test('marks a video that may have sound among the visits that are not shown', async () => {
+  const visits = [1, 2, 3, 4].map((number) => (
+    buildVisit({ id: `visit-${number}`, startedAt: DEFAULT_TIME + number, hasMedia: number === 1 })
+  ))
+
+  await renderShareCreate({ visits, media: [buildMedia({ kind: 'video', hasAudio: true })] })
+
+  expect(await screen.findByText('1 video may have sound')).toBeOnTheScreen()
+})
+
 test('offers a teammate only their own visits', async () => {
   const { createLink } = await renderShareCreate({
     team: buildTeam({ sharedHorseIds: ['horse-1'] }),

@@ -39,7 +39,7 @@ test('sends an active link again', async () => {
 test('offers no action on an expired link', async () => {
   await renderShares([buildShare({ expiresAt: DEFAULT_TIME - DAY_MS })])
 
-  expect(await screen.findByText('Expired 11 Jan · Not opened')).toBeOnTheScreen()
+  expect(await screen.findByText('Expired 11 Jan 2027 · Not opened')).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: /link for Bramble/ })).toBeNull()
 })
 
@@ -51,7 +51,7 @@ test('shows a link as revoked once the server has revoked it', async () => {
 
   await revokeLink()
 
-  expect(await screen.findByText('Revoked 12 Jan · Not opened')).toBeOnTheScreen()
+  expect(await screen.findByText('Revoked 12 Jan 2027 · Not opened')).toBeOnTheScreen()
 })
 
 test('says that a link still works when revoking it fails', async () => {

@@ -41,10 +41,10 @@ function RunningPage ({ job: { progress }, cancel, layoutProps }) {
 function IncompletePage ({ job: { file, missingItems }, send, retry, cancel, layoutProps }) {
   const header = (
     <View style={styles.introduction}>
-      <Text role='heading' aria-level={2} variant='title'>{formatCount(missingItems.length, 'file')} missing</Text>
+      <Text role='heading' aria-level={2} variant='title'>Couldn’t get {formatCount(missingItems.length, 'file')}</Text>
       <Text color='textSecondary'>
-        Nothing has been sent. These aren’t on this phone and couldn’t be downloaded. They need signal, and the phone
-        that took them must have backed them up.
+        Nothing has been sent. What’s listed isn’t on this phone and couldn’t be downloaded: either the signal is poor,
+        or another phone has yet to back it up.
       </Text>
     </View>
   )
@@ -59,6 +59,7 @@ function IncompletePage ({ job: { file, missingItems }, send, retry, cancel, lay
   return (
     <PageLayout {...layoutProps} banner={<OfflineBanner>No signal.</OfflineBanner>} footer={footer}>
       <PageList
+        tabIndex={0}
         data={missingItems}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}

@@ -9,16 +9,19 @@ import { Button } from '#views/components/button.js'
 import { ListRow } from '#views/components/list-row.js'
 import { PageList } from '#views/components/page-list.js'
 import { Sheet } from '#views/components/sheet.js'
+import { Text } from '#views/components/text.js'
 
 const PREVIEW_COUNT = 3
 
 // renderVisit(visit, hasDivider) returns a row. The visit with firstVisitId is always among those on the page.
-export function VisitChecklist ({ visits, firstVisitId, isTicked, renderVisit, onTickAll, onUntickAll }) {
+// getWarning(otherVisits) returns text about the visits that are only in the sheet, if there is any.
+export function VisitChecklist ({ visits, firstVisitId, isTicked, renderVisit, getWarning, onTickAll, onUntickAll }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const firstIndex = visits.findIndex(({ id }) => id === firstVisitId)
   const startIndex = firstIndex < PREVIEW_COUNT ? 0 : firstIndex
   const previewVisits = visits.slice(startIndex, startIndex + PREVIEW_COUNT)
   const otherVisits = visits.filter((visit) => !previewVisits.includes(visit))
+  const warning = getWarning?.(otherVisits)
   const closeSheet = () => setIsSheetOpen(false)
 
   const footer = (
@@ -45,7 +48,9 @@ export function VisitChecklist ({ visits, firstVisitId, isTicked, renderVisit, o
           hasChevron
           hasDivider={false}
           onPress={() => setIsSheetOpen(true)}
-        />
+        >
+          {Boolean(warning) && <Text variant='detailStrong' color='warning'>{warning}</Text>}
+        </ListRow>
       )}
       <Sheet
         isOpen={isSheetOpen}
@@ -61,6 +66,6 @@ export function VisitChecklist ({ visits, firstVisitId, isTicked, renderVisit, o
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.sm },
+  actions: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.sm },
   action: { flex: 1 }
 })

@@ -28,10 +28,24 @@ import { ScopeFields } from './scope-fields.js'
 
 const DEFAULT_RANGE_DAY_COUNT = 30
 const MAX_FOOTER_NAME_COUNT = 2
+const NO_ENTRIES = []
 
 const FORMATS = {
   pdf: { label: 'Export PDF', icon: FileText, createCommand: exportPdf },
   zip: { label: 'Export zip', icon: FileArchive, createCommand: exportZip }
+}
+
+function ClientSummary ({ clientNames }) {
+  if (clientNames.length === 0) return <Text variant='detail' color='textSecondary'>No visits to export</Text>
+  const [firstName, ...otherNames] = clientNames
+  const isShortened = clientNames.length > MAX_FOOTER_NAME_COUNT
+  const names = isShortened ? [firstName, formatCount(otherNames.length, 'other client')] : clientNames
+
+  return (
+    <Text variant='detail' color='textSecondary'>
+      Holds the records of <Text variant='detailStrong'>{names.join(' and ')}</Text>
+    </Text>
+  )
 }
 
 export function ExportPage () {
@@ -48,18 +62,17 @@ export function ExportPage () {
   })
   const [options, setOptions] = useState({ format: 'pdf', includeNotes: true, includeHistory: false })
   const [ticksByVisitId, setTicksByVisitId] = useState({})
-  const entries = useSelector((state) => selectExportEntries(state, scope))
   const isLoaded = useSelector((state) => (
     scope.type === 'horse' ? selectIsHorseLoaded(state, scope.horseId) : selectIsHistoryLoaded(state)
   ))
+  const entries = useSelector((state) => isLoaded ? selectExportEntries(state, scope) : NO_ENTRIES)
 
   if (exportJob.job) return <ExportJobPage title='Export' exportJob={exportJob} />
 
   const isScopeValid = scope.type === 'horse' ? scope.horseId !== null : !getDateRangeError(scope)
   const isTicked = (entry) => ticksByVisitId[entry.id] ?? isTickedByDefault(entry, scope)
-  const tickedEntries = isLoaded ? entries.filter(isTicked) : []
+  const tickedEntries = entries.filter(isTicked)
   const clientNames = listClientNames(tickedEntries)
-  const hasManyClients = clientNames.length > MAX_FOOTER_NAME_COUNT
   const { label, icon, createCommand } = FORMATS[options.format]
 
   function changeScope (changes) {
@@ -77,15 +90,7 @@ export function ExportPage () {
 
   const footer = (
     <>
-      {clientNames.length > 0 && (
-        <Text variant='detail' color='textSecondary' numberOfLines={3}>
-          Holds the records of{' '}
-          <Text variant='detailStrong'>
-            {hasManyClients ? formatCount(clientNames.length, 'client') : clientNames.join(' and ')}
-          </Text>
-          {hasManyClients && ', named above'}
-        </Text>
-      )}
+      {isScopeValid && isLoaded && <ClientSummary clientNames={clientNames} />}
       <Button label={label} icon={icon} isDisabled={tickedEntries.length === 0} onPress={startExport} />
     </>
   )
@@ -102,7 +107,7 @@ export function ExportPage () {
       {isScopeValid && isLoaded && (
         <ExportVisits scope={scope} entries={entries} isTicked={isTicked} onTick={tickEntries} />
       )}
-      {hasManyClients && (
+      {clientNames.length > MAX_FOOTER_NAME_COUNT && (
         <>
           <SectionLabel label='Clients in the file' detail={clientNames.length} />
           <Text style={styles.clientNames}>{clientNames.join(', ')}</Text>

@@ -8,8 +8,8 @@ import { useSearchParams } from 'react-router-native'
 
 import { createShare } from '#core/shares/commands.js'
 import {
-  createSelection, getTickState, getVisitSelection, isFormerOwnerVisit, listSelectedVisits, setMediaTicked,
-  setVisitTicked, tickVisits
+  createSelection, getTickState, getVisitSelection, isFormerOwnerVisit, isMediaTicked, listSelectedVisits, mayHaveSound,
+  setMediaTicked, setVisitTicked, tickVisits
 } from '#core/shares/share-selection.js'
 import { selectIsOnline } from '#core/sync/selectors.js'
 import { formatCount } from '#shared/format-count.js'
@@ -19,6 +19,7 @@ import { Button } from '#views/components/button.js'
 import { OfflineBanner } from '#views/components/offline-banner.js'
 import { SectionLabel } from '#views/components/section-label.js'
 import { VisitChecklist } from '#views/components/shares/visit-checklist.js'
+import { useHorseMedia } from '#views/components/visits/use-horse-history.js'
 import { describeFailure } from '#views/hooks/use-command.js'
 import { PageLayout } from '#views/layouts/page-layout.js'
 
@@ -30,6 +31,7 @@ const DEFAULT_OPTIONS = { recipientType: 'client', expiryDays: DEFAULT_EXPIRY_DA
 export function ShareForm ({ horse, visits, layoutProps, onCreated }) {
   const dispatch = useDispatch()
   const isOnline = useSelector(selectIsOnline)
+  const horseMedia = useHorseMedia(horse.id)
   const [searchParams] = useSearchParams()
   const visitId = searchParams.get('visitId')
   const mediaId = searchParams.get('mediaId')
@@ -49,6 +51,20 @@ export function ShareForm ({ horse, visits, layoutProps, onCreated }) {
     }
   }
 
+  function changeSelection (nextSelection) {
+    setSelection(nextSelection)
+    setErrorMessage(null)
+  }
+
+  function getSoundWarning (otherVisits) {
+    const visitIds = new Set(otherVisits.map(({ id }) => id))
+    const videos = horseMedia.filter((media) => (
+      mayHaveSound(media) && visitIds.has(media.visitId) &&
+      isMediaTicked(getVisitSelection(selection, media.visitId), media)
+    ))
+    return videos.length > 0 && `${formatCount(videos.length, 'video')} may have sound`
+  }
+
   const renderVisit = (visit, hasDivider) => (
     <ShareVisitRow
       visit={visit}
@@ -57,14 +73,14 @@ export function ShareForm ({ horse, visits, layoutProps, onCreated }) {
       isExpanded={visit.id === expandedVisitId}
       hasDivider={hasDivider}
       onToggleExpanded={() => setExpandedVisitId(visit.id === expandedVisitId ? null : visit.id)}
-      onTickVisit={(isTicked) => setSelection(setVisitTicked(selection, visit.id, isTicked))}
-      onTickMedia={(media, isTicked) => setSelection(setMediaTicked(selection, media, isTicked))}
+      onTickVisit={(isTicked) => changeSelection(setVisitTicked(selection, visit.id, isTicked))}
+      onTickMedia={(media, isTicked) => changeSelection(setMediaTicked(selection, media, isTicked))}
     />
   )
 
   const banner = isOnline && errorMessage
     ? <Banner tone='error' onDismiss={() => setErrorMessage(null)}>{errorMessage}</Banner>
-    : <OfflineBanner>No signal. A link needs signal; your ticks will wait here.</OfflineBanner>
+    : <OfflineBanner>No signal. You can create the link when it’s back, and your ticks are kept.</OfflineBanner>
 
   return (
     <PageLayout
@@ -82,8 +98,9 @@ export function ShareForm ({ horse, visits, layoutProps, onCreated }) {
         firstVisitId={visitId}
         isTicked={(visit) => getTickState(getVisitSelection(selection, visit.id))}
         renderVisit={renderVisit}
-        onTickAll={() => setSelection(tickVisits(visits))}
-        onUntickAll={() => setSelection({})}
+        getWarning={getSoundWarning}
+        onTickAll={() => changeSelection(tickVisits(visits))}
+        onUntickAll={() => changeSelection({})}
       />
       <ShareOptions control={control} />
     </PageLayout>

@@ -48,7 +48,8 @@ function ExpiryField ({ control }) {
   const presetOptions = EXPIRY_PRESET_DAYS.map((value) => ({
     value,
     label: value === selectedValue ? formatCount(value, 'day') : String(value),
-    'aria-label': formatCount(value, 'day')
+    'aria-label': formatCount(value, 'day'),
+    isWide: value === selectedValue
   }))
 
   function chooseExpiry (value) {

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import { StyleSheet } from 'react-native'
 
-import { getTickState, isMediaTicked } from '#core/shares/share-selection.js'
+import { getTickState, isMediaTicked, mayHaveSound } from '#core/shares/share-selection.js'
 import { formatCalendarDate, getVisitDate } from '#shared/local-time.js'
 import { describeMedia, describeMediaCounts } from '#shared/media-text.js'
 import { describeWork, formatVisitTime, joinParts } from '#shared/visit-text.js'
@@ -13,9 +13,6 @@ import { useVisitMedia } from '#views/components/media/use-visit-media.js'
 import { CheckRow } from '#views/components/shares/check-row.js'
 
 const THUMBNAIL_SIZE = 44
-const SOUND_WARNING = 'Video may have sound'
-
-const mayHaveSound = (media) => media.kind === 'video' && media.hasAudio
 
 // An unticked visit lists what it holds; a ticked one lists what the link will hold.
 function describeVisit (visit, mediaList, tickedMedia, tickState) {
@@ -23,7 +20,7 @@ function describeVisit (visit, mediaList, tickedMedia, tickState) {
   const untickedCount = mediaList.length - tickedMedia.length
   const mediaText = describeMediaCounts(tickedMedia)
   if (tickState === 'mixed') return `${mediaText} only`
-  return joinParts([mediaText ?? describeWork(visit), untickedCount > 0 && `${untickedCount} left out`])
+  return joinParts([mediaText ?? describeWork(visit), untickedCount > 0 && `${untickedCount}\u00a0left\u00a0out`])
 }
 
 export function ShareVisitRow ({
@@ -39,8 +36,8 @@ export function ShareVisitRow ({
     <CheckRow
       title={date}
       subtitle={describeVisit(visit, mediaList, tickedMedia, tickState)}
-      warning={joinParts([isFormerOwner && 'Former owner', tickedMedia.some(mayHaveSound) && SOUND_WARNING])}
-      leading={coverMedia && <MediaThumbnail media={coverMedia} size={THUMBNAIL_SIZE} />}
+      warning={joinParts([isFormerOwner && 'Former owner', tickedMedia.some(mayHaveSound) && 'Video may have sound'])}
+      leading={<MediaThumbnail media={coverMedia} size={THUMBNAIL_SIZE} />}
       isChecked={tickState}
       onChange={onTickVisit}
       hasDivider={hasDivider}

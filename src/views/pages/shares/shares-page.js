@@ -95,7 +95,7 @@ export function SharesPage () {
     <PageLayout
       title={TITLE}
       isScrollable={false}
-      banner={<OfflineBanner>No signal. Revoking a link needs signal.</OfflineBanner>}
+      banner={<OfflineBanner>No signal. Links can’t be revoked until it’s back.</OfflineBanner>}
     >
       <PageList
         data={buildRows(shares, now)}
