@@ -2,6 +2,7 @@
 
 import { AppRegistry } from 'react-native'
 
+import { createAppStore } from '#core/store.js'
 import { createFirebaseServices } from '#services/firebase/create-firebase-services.js'
 import { createNativeServices } from '#services/native/create-native-services.js'
 
@@ -15,8 +16,10 @@ export function registerApp (firebaseInstances) {
     ...nativeServices,
     ...createFirebaseServices({ ...firebaseInstances, files: nativeServices.files })
   }
+  // Android remounts Root when it recreates the activity. A store per mount would leave two syncing one database.
+  const store = createAppStore(services)
 
   AppRegistry.registerComponent(appManifest.name, () => function Root () {
-    return <App services={services} />
+    return <App services={services} store={store} />
   })
 }
