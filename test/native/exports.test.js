@@ -93,6 +93,23 @@ describe('shareSheet', () => {
     expect(await files.readText(url)).toBe('photo')
   })
 
+  test('shares a temporary file that already has the name without copying it', async () => {
+    const uri = files.getTemporaryUri(`export/${file.fileName}`)
+    await files.writeText(uri, 'photo')
+
+    await shareSheet.shareFile({ ...file, uri })
+
+    expect(Share.open.mock.lastCall[0].url).toBe(uri)
+  })
+
+  test('copies a file from outside the temporary directory even if it has the name', async () => {
+    await files.writeText(file.uri, 'photo')
+
+    await shareSheet.shareFile({ ...file, fileName: '1.jpg' })
+
+    expect(Share.open.mock.lastCall[0].url).toBe(files.getTemporaryUri('shared/1.jpg'))
+  })
+
   test('removes the previous copy', async () => {
     await files.writeText(file.uri, 'photo')
 

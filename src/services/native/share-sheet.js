@@ -2,6 +2,7 @@
 
 import Share from 'react-native-share'
 
+import { toPath } from './file-uri.js'
 import { copy, getTemporaryUri, remove } from './files.js'
 
 const SHARED_DIRECTORY_PATH = 'shared'
@@ -10,13 +11,19 @@ async function shareLink ({ url, message }) {
   await Share.open({ url, message, failOnCancel: false })
 }
 
-// The recipient sees the name of the file on disk, so a copy is shared. On Android the receiving app reads the copy
-// after the sheet has closed, so it is kept until the next file is shared.
-async function shareFile ({ uri, fileName, contentType }) {
-  const sharedUri = getTemporaryUri(`${SHARED_DIRECTORY_PATH}/${fileName}`)
+// On Android the receiving app reads the copy after the sheet has closed, so it is kept until the next copy is made.
+async function createNamedCopy (uri, fileName) {
+  const copyUri = getTemporaryUri(`${SHARED_DIRECTORY_PATH}/${fileName}`)
   await remove(getTemporaryUri(SHARED_DIRECTORY_PATH))
-  await copy(uri, sharedUri)
-  await Share.open({ url: sharedUri, type: contentType, failOnCancel: false })
+  await copy(uri, copyUri)
+  return copyUri
+}
+
+// The recipient sees the name of the file on disk, and Android shares only from the temporary directory.
+async function shareFile ({ uri, fileName, contentType }) {
+  const isShareable = uri.startsWith(getTemporaryUri('')) && toPath(uri).endsWith(`/${fileName}`)
+  const url = isShareable ? uri : await createNamedCopy(uri, fileName)
+  await Share.open({ url, type: contentType, failOnCancel: false })
 }
 
 export const shareSheet = { shareLink, shareFile }
