@@ -5,6 +5,7 @@ export function getChromiumLaunchOptions () {
   return {
     executablePath: findChromium(),
     args: [
+      '--disable-gpu',
       '--disable-quic',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       '--use-fake-device-for-media-stream',
