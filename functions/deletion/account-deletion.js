@@ -10,9 +10,6 @@ import { HORSE_RECORD_COLLECTIONS, runSharingJobs } from '../teams/sharing-jobs.
 import { buildTombstone, leavesTombstone, TOMBSTONE_SOURCE_FIELDS } from './tombstones.js'
 import { deleteResults, writePages } from './write-pages.js'
 
-// Horses come first: once they are gone, no teammate can add a record under one.
-const OWNED_COLLECTIONS = ['horses', 'clients', 'conditions', 'shares', ...HORSE_RECORD_COLLECTIONS]
-
 function queryOwned ({ firestore }, collection, userId) {
   return firestore.collection(collection).where('ownerId', '==', userId)
 }
@@ -25,12 +22,15 @@ function revokeShares (context, userId) {
   })
 }
 
-// The steps that take effect at once. deleteUsers, unlike deleteUser, accepts an account that is already gone.
+// The steps that take effect at once. Ending the membership unshares the horses, so no teammate can add to them.
 async function closeAccount (context, userId) {
   await revokeShares(context, userId)
   await endMembership(context, userId)
-  const { errors } = await context.auth.deleteUsers([userId])
-  if (errors.length > 0) throw errors[0].error
+  try {
+    await context.auth.deleteUser(userId)
+  } catch (error) {
+    if (error.code !== 'auth/user-not-found') throw error
+  }
 }
 
 export async function requestDeletion (context, { user }) {
@@ -60,12 +60,15 @@ function deleteOwnedRecords (context, collection, userId) {
   })
 }
 
-// What teammates recorded on this user's horses is their data. They keep it, without the reference to this user.
+// What teammates recorded on this user's horses is their data. They keep it, without the reference to this user. The
+// horse of a kept visit becomes a tombstone; otherwise anyone could create a horse with its id and reach the visit.
 function detachTeammateRecords (context, collection, userId) {
-  const query = context.firestore.collection(collection).where('horseOwnerId', '==', userId).select('ownerId')
+  const { firestore } = context
+  const query = firestore.collection(collection).where('horseOwnerId', '==', userId).select('ownerId', 'horseId')
   return writePages(context, query, (batch, record) => {
-    if (record.get('ownerId') === null) batch.delete(record.ref)
-    else batch.update(record.ref, { horseOwnerId: null, teamId: null, syncedAt: FieldValue.serverTimestamp() })
+    if (record.get('ownerId') === null) return batch.delete(record.ref)
+    batch.update(record.ref, { horseOwnerId: null, teamId: null, syncedAt: FieldValue.serverTimestamp() })
+    if (collection === 'visits') batch.set(firestore.doc(`horses/${record.get('horseId')}`), buildTombstone(context))
   })
 }
 
@@ -73,8 +76,13 @@ export async function deleteAccountData (context, userId) {
   await closeAccount(context, userId)
   // Unsharing this user's records would only delay their deletion; other members' records still need it.
   await deleteResults(context, queryOwned(context, 'sharingJobs', userId))
-  for (const collection of OWNED_COLLECTIONS) await deleteOwnedRecords(context, collection, userId)
-  for (const collection of HORSE_RECORD_COLLECTIONS) await detachTeammateRecords(context, collection, userId)
+  for (const collection of HORSE_RECORD_COLLECTIONS) {
+    await deleteOwnedRecords(context, collection, userId)
+    await detachTeammateRecords(context, collection, userId)
+  }
+  for (const collection of ['horses', 'clients', 'conditions', 'shares']) {
+    await deleteResults(context, queryOwned(context, collection, userId))
+  }
   await runSharingJobs(context, userId)
   await removeUserFiles(context, userId)
   await context.firestore.doc(`deletionRequests/${userId}`).update({ status: 'done' })

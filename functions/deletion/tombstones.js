@@ -22,9 +22,10 @@ export function isTombstone (record) {
   return !isStoredRecord(convertSnapshot(record))
 }
 
+// Without record, the tombstone belongs to nobody and only keeps its id from being used again.
 export function buildTombstone ({ clock }, record) {
   return {
-    ...Object.fromEntries(ROUTING_FIELDS.map((field) => [field, record.get(field) ?? null])),
+    ...Object.fromEntries(ROUTING_FIELDS.map((field) => [field, record?.get(field) ?? null])),
     purgedAt: clock.now(),
     syncedAt: FieldValue.serverTimestamp()
   }

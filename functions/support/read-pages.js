@@ -1,4 +1,7 @@
-const DEFAULT_PAGE_SIZE = 400
+export const DEFAULT_PAGE_SIZE = 400
+
+// Firestore's limit on the values of one `in` filter.
+export const MAX_IN_QUERY_VALUE_COUNT = 30
 
 // Yields a query's snapshots one page at a time. The caller may change or delete each page's documents.
 export async function * readPages (query, pageSize = DEFAULT_PAGE_SIZE) {

@@ -6,12 +6,11 @@ import { FieldValue, Timestamp } from 'firebase-admin/firestore'
 
 import { splitIntoChunks } from '../shared/chunks.js'
 import { MINUTE_MS } from '../shared/limits.js'
-import { readPages } from '../support/read-pages.js'
+import { MAX_IN_QUERY_VALUE_COUNT, readPages } from '../support/read-pages.js'
 
 // Parents come first, because a transcript or an audit entry may copy teamId from its parent.
 export const HORSE_RECORD_COLLECTIONS = ['visits', 'media', 'transcripts', 'auditEntries']
 
-const MAX_IN_FILTER_VALUES = 30
 const INTERRUPTED_JOB_AGE_MS = 2 * MINUTE_MS
 
 export function queueSharingJob ({ firestore }, transaction, { horseIds, ownerId, requestedBy }) {
@@ -44,7 +43,7 @@ function updateRecords ({ firestore }, records, job) {
 }
 
 async function runJob (context, job) {
-  for (const horseIds of splitIntoChunks(job.get('horseIds'), MAX_IN_FILTER_VALUES)) {
+  for (const horseIds of splitIntoChunks(job.get('horseIds'), MAX_IN_QUERY_VALUE_COUNT)) {
     for (const collection of HORSE_RECORD_COLLECTIONS) {
       const query = context.firestore.collection(collection)
         .where('horseId', 'in', horseIds)

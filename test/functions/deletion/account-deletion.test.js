@@ -1,7 +1,8 @@
 import { deleteAccountData } from '../../../functions/deletion/account-deletion.js'
 import { setUpBackend } from '../support/backend.js'
-import { listFileKeys, listTeamIds, readAllDocuments, writeHorse, writeVisit } from '../support/horse-history.js'
+import { listTeamIds, readAllDocuments, writeHorse, writeVisit } from '../support/horse-history.js'
 import { runWithInterruptions } from '../support/interruption.js'
+import { listKeys } from '../support/object-stores.js'
 import { createTeamOfTwo, shareHorse } from '../support/team.js'
 
 const backend = setUpBackend()
@@ -33,7 +34,7 @@ async function listTraces (user) {
   const identifiers = [user.id, user.email, user.displayName]
   const isTrace = (entry) => identifiers.some((text) => JSON.stringify(entry).includes(text))
   const paths = Object.entries(await readAllDocuments(backend)).filter(isTrace).map(([path]) => path)
-  return [...paths, ...(await listFileKeys(backend)).filter(isTrace)]
+  return [...paths, ...(await listKeys(backend.objectStore)).filter(isTrace)]
 }
 
 describe('requestDeletion', () => {
@@ -127,7 +128,17 @@ describe('deleteAccountData', () => {
     await deleteAccount(owner)
 
     expect(await backend.readDocument('visits', visit.id)).toMatchObject({ notes: visit.notes, horseOwnerId: null })
-    expect(await listFileKeys(backend, `${member.id}/${media.id}/`)).toHaveLength(2)
+    expect(await listKeys(backend.objectStore, `${member.id}/${media.id}/`)).toHaveLength(2)
+  })
+
+  test('reserves the id of a horse that a teammate’s visit refers to', async () => {
+    await writeVisit(backend, member, ownerHorse.id)
+
+    await deleteAccount(owner)
+
+    const tombstone = await backend.readDocument('horses', ownerHorse.id)
+    expect(tombstone).toMatchObject({ ownerId: null, purgedAt: expect.any(Number) })
+    expect(tombstone).not.toHaveProperty('name')
   })
 
   test('unshares the other members’ horses of a dissolved team', async () => {

@@ -4,8 +4,9 @@ import { DAY_MS } from '#shared/limits.js'
 
 import { purgeRecords } from '../../../functions/deletion/purge-records.js'
 import { setUpBackend } from '../support/backend.js'
-import { listFileKeys, readAllDocuments, writeHorse, writeVisit } from '../support/horse-history.js'
+import { readAllDocuments, writeHorse, writeVisit } from '../support/horse-history.js'
 import { runWithInterruptions } from '../support/interruption.js'
+import { listKeys } from '../support/object-stores.js'
 import { createTeamOfTwo, shareHorse } from '../support/team.js'
 
 const backend = setUpBackend()
@@ -39,14 +40,15 @@ async function listStoredCollections () {
 
 describe('what a purge takes', () => {
   test('a client takes its horses and everything under them', async () => {
-    await backend.writeDocument('auditEntries', { id: 'client-edit', recordId: client.id, syncedAt: Timestamp.now() })
-    await backend.writeDocument('auditEntries', { id: 'horse-edit', recordId: horse.id, syncedAt: Timestamp.now() })
+    for (const [recordType, { id }] of Object.entries({ clients: client, horses: horse })) {
+      await backend.writeDocument('auditEntries', { id, recordType, recordId: id, syncedAt: Timestamp.now() })
+    }
     await deleteRecord('clients', client)
 
     await purgeAfterDays(30)
 
     expect(await listStoredCollections()).toEqual([])
-    expect(await listFileKeys(backend)).toEqual([])
+    expect(await listKeys(backend.objectStore)).toEqual([])
   })
 
   test('a horse leaves its client', async () => {
@@ -74,7 +76,7 @@ describe('what a purge takes', () => {
     await purgeAfterDays(30)
 
     expect(await backend.readDocument('visits', kept.visit.id)).toEqual(kept.visit)
-    expect(await listFileKeys(backend))
+    expect(await listKeys(backend.objectStore))
       .toEqual([`${owner.id}/${kept.media.id}/original`, `${owner.id}/${kept.media.id}/thumbnail`])
   })
 
@@ -84,7 +86,16 @@ describe('what a purge takes', () => {
     await purgeAfterDays(30)
 
     expect(await listStoredCollections()).toEqual(['auditEntries', 'clients', 'horses', 'visits'])
-    expect(await listFileKeys(backend)).toEqual([])
+    expect(await listKeys(backend.objectStore)).toEqual([])
+  })
+
+  test('a condition with the id of a visit leaves that visit’s audit entries', async () => {
+    const expected = await listStoredCollections()
+    await backend.writeDocument('conditions', { id: visit.id, deletedAt: 1, syncedAt: Timestamp.now() })
+
+    await purgeAfterDays(30)
+
+    expect(await listStoredCollections()).toEqual(expected)
   })
 
   test('media takes its unfinished upload', async () => {
@@ -180,7 +191,7 @@ describe('reruns', () => {
 
     expect(interruptionCount).toBeGreaterThan(3)
     expect(await listStoredCollections()).toEqual([])
-    expect(await listFileKeys(backend)).toEqual([])
+    expect(await listKeys(backend.objectStore)).toEqual([])
   })
 
   test('files that could not be removed go in the next run', async () => {
@@ -190,7 +201,7 @@ describe('reruns', () => {
 
     await purgeAfterDays(1)
 
-    expect(await listFileKeys(backend)).toEqual([])
+    expect(await listKeys(backend.objectStore)).toEqual([])
   })
 
   test('a second run changes nothing', async () => {
@@ -218,5 +229,5 @@ test('removes an upload that was abandoned a week ago', async () => {
 
   await purgeAfterDays(8)
 
-  expect(await listFileKeys(backend, 'uploads/')).toEqual([])
+  expect(await listKeys(backend.objectStore, 'uploads/')).toEqual([])
 })

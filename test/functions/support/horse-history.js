@@ -45,12 +45,6 @@ export async function listTeamIds (backend, horseId) {
   return [...new Set([horse.teamId, ...results.flatMap(({ docs }) => docs.map((record) => record.get('teamId')))])]
 }
 
-export async function listFileKeys ({ objectStore }, prefix = '') {
-  const keys = []
-  for await (const page of objectStore.listObjects(prefix)) keys.push(...page.map(({ key }) => key))
-  return keys.sort()
-}
-
 // Every document in the project, as { 'collection/id': fields }.
 export async function readAllDocuments ({ firestore }) {
   const results = await Promise.all((await firestore.listCollections()).map((collection) => collection.get()))
