@@ -8,11 +8,15 @@ import { createAuthFunctions } from './auth/auth-functions.js'
 import { createDeletionFunctions } from './deletion/deletion-functions.js'
 import { createMediaFunctions } from './media/media-functions.js'
 import { createShareFunctions } from './shares/share-functions.js'
+import { DEFAULT_PAGE_SIZE } from './support/read-pages.js'
 import { createTeamFunctions } from './teams/team-functions.js'
 
-export function createContext ({ firebaseApp, mailer, objectStore, transcriber, config, clock = Date }) {
+// pageSize is the number of documents that a job reads and commits at a time.
+export function createContext ({
+  firebaseApp, mailer, objectStore, transcriber, config, clock = Date, pageSize = DEFAULT_PAGE_SIZE
+}) {
   const firestore = getFirestore(firebaseApp)
-  return { firestore, auth: getAuth(firebaseApp), clock, mailer, objectStore, transcriber, config }
+  return { firestore, auth: getAuth(firebaseApp), clock, mailer, objectStore, transcriber, config, pageSize }
 }
 
 export function createFunctions (dependencies) {

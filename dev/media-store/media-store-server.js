@@ -7,7 +7,6 @@ import path from 'node:path'
 import cors from 'cors'
 import express from 'express'
 
-import { formatContentDisposition } from '../../functions/adapters/content-disposition.js'
 import { HOST } from '../ports.js'
 import { getMultipartPath, getObjectPath, writeFileAtomically } from './bucket-directory.js'
 import { readGrant } from './signed-urls.js'
@@ -23,11 +22,10 @@ function requireGrant (method) {
 }
 
 function sendObject (directory, response) {
-  const { key, contentType, fileName } = response.locals
+  const { key, contentType } = response.locals
   const objectPath = getObjectPath(directory, key)
   if (!existsSync(objectPath)) return response.sendStatus(404)
   response.type(contentType)
-  if (fileName) response.set('Content-Disposition', formatContentDisposition(fileName))
   response.sendFile(path.resolve(objectPath), { dotfiles: 'allow' })
 }
 

@@ -88,8 +88,7 @@ export function createS3Client (config) {
   async function presignUrl ({ method, key, query, headers, lifetimeMs }) {
     const url = buildUrl(key, { ...query, 'X-Amz-Expires': lifetimeMs / SECOND_MS })
     const request = await createAwsClient().sign(url, { method, headers, aws: { signQuery: true, allHeaders: true } })
-    // URLSearchParams writes a space as '+', and the signature covers '%20'.
-    return request.url.replaceAll('+', '%20')
+    return request.url
   }
 
   return { getEndpointUrl, sendRequest, requestXml, presignUrl }

@@ -3,7 +3,6 @@
 
 import { XMLBuilder } from 'fast-xml-parser'
 
-import { formatContentDisposition } from './content-disposition.js'
 import { createS3Client } from './s3-client.js'
 
 const NOT_FOUND = 404
@@ -31,14 +30,8 @@ export function createS3ObjectStore (config) {
       method: 'PUT', key, query: part, headers: { 'Content-Length': String(byteSize) }, lifetimeMs
     }),
 
-    createDownloadUrl: (key, { contentType, fileName, lifetimeMs }) => presignUrl({
-      method: 'GET',
-      key,
-      query: {
-        'response-content-type': contentType,
-        'response-content-disposition': fileName && formatContentDisposition(fileName)
-      },
-      lifetimeMs
+    createDownloadUrl: (key, { contentType, lifetimeMs }) => presignUrl({
+      method: 'GET', key, query: { 'response-content-type': contentType }, lifetimeMs
     }),
 
     // Resolves null when there is no such object.

@@ -1,6 +1,7 @@
 // The bucket's layout. Phones can write only below UPLOAD_PREFIX; the server alone copies a checked upload to its
 // media key, so no presigned URL can overwrite a verified file.
 
+import { splitIntoChunks } from '../shared/chunks.js'
 import { DAY_MS, MINUTE_MS } from '../shared/limits.js'
 import { getMediaKey } from '../shared/media-files.js'
 
@@ -19,19 +20,18 @@ export function isVariantStored (media, variant) {
   return media[MEDIA_KEY_FIELDS[variant]] !== null
 }
 
-// With fileName, a browser saves the file rather than showing it.
-export function createMediaUrl ({ objectStore }, media, variant, { fileName } = {}) {
+export function createMediaUrl ({ objectStore }, media, variant) {
   return objectStore.createDownloadUrl(getMediaKey(media, variant), {
     contentType: variant === 'thumbnail' ? 'image/jpeg' : media.contentType,
-    fileName,
     lifetimeMs: DOWNLOAD_URL_LIFETIME_MS
   })
 }
 
 async function removeObjects (objectStore, prefix, shouldRemove = () => true) {
   for await (const page of objectStore.listObjects(prefix)) {
-    const keys = page.filter(shouldRemove).map((object) => object.key)
-    while (keys.length > 0) await Promise.all(keys.splice(0, REMOVAL_BATCH_SIZE).map(objectStore.removeObject))
+    for (const objects of splitIntoChunks(page.filter(shouldRemove), REMOVAL_BATCH_SIZE)) {
+      await Promise.all(objects.map(({ key }) => objectStore.removeObject(key)))
+    }
   }
 }
 

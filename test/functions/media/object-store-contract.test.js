@@ -18,9 +18,7 @@ describeEachObjectStore('objectStore', (startObjectStore) => {
   afterEach(() => bucket.close())
 
   const readText = async (key) => text(await objectStore.readObject(key))
-  const download = async (options, request) => (
-    fetch(await objectStore.createDownloadUrl('a/one', { ...DOWNLOAD_OPTIONS, ...options }), request)
-  )
+  const download = async (request) => fetch(await objectStore.createDownloadUrl('a/one', DOWNLOAD_OPTIONS), request)
 
   test('reads what an upload URL stored', async () => expect(await readText('a/one')).toBe('hello'))
 
@@ -82,16 +80,11 @@ describeEachObjectStore('objectStore', (startObjectStore) => {
       expect((await download()).headers.get('Content-Type')).toBe('video/mp4')
     })
 
-    test('serves the given file name, encoded', async () => {
-      expect((await download({ fileName: 'Chloé "1".mp4' })).headers.get('Content-Disposition'))
-        .toBe("attachment; filename*=UTF-8''Chlo%C3%A9%20%221%22.mp4")
-    })
-
     test('serves a byte range', async () => {
-      expect(await (await download({}, { headers: { Range: 'bytes=1-3' } })).text()).toBe('ell')
+      expect(await (await download({ headers: { Range: 'bytes=1-3' } })).text()).toBe('ell')
     })
 
-    test('cannot write', async () => expect((await download({}, { method: 'PUT', body: 'other' })).status).toBe(403))
+    test('cannot write', async () => expect((await download({ method: 'PUT', body: 'other' })).status).toBe(403))
 
     test('stops working after its lifetime', async () => {
       jest.useFakeTimers({ now: Date.now() - 61 * SECOND_MS })
