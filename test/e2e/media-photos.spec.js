@@ -80,7 +80,7 @@ test('a swipe shows the visit’s next photo', async ({ account, openDevice }) =
   const newestPhoto = account.addMedia(visit, LANDSCAPE_PHOTO)
   const page = await openDevice(account, { path: `${visitPath}/media/${newestPhoto.id}` })
 
-  await dragAcross(page.getByRole('main'), [0.9, 0.5], [0.15, 0.5])
+  await dragAcross(page.getByTestId('top-page').getByRole('main'), [0.9, 0.5], [0.15, 0.5])
 
   await expect(page.getByRole('img', { name: 'Photo · sole' })).toBeInViewport({ ratio: 1 })
 })
@@ -91,7 +91,7 @@ test('a double tap zooms into a photo', async ({ account, openDevice }) => {
   const picture = page.getByRole('img', { name: /^Photo/ })
   await expect(picture.locator('img')).toHaveCount(2)
 
-  await page.getByRole('main').dblclick()
+  await page.getByTestId('top-page').getByRole('main').dblclick()
 
   await expect.poll(async () => (await picture.boundingBox()).width).toBe(3 * page.viewportSize().width)
 })

@@ -1,7 +1,7 @@
 import { DAY_MS } from '#shared/limits.js'
 
 import { SAMPLE_VIDEOS, SAMPLE_VOICE_NOTE } from '../../dev/sample-media/sample-media.js'
-import { setControls } from '../e2e/support/device.js'
+import { restartApp, setControls } from '../e2e/support/device.js'
 import { expect, test } from '../e2e/support/fixtures.js'
 import { addOpenVisit, findSamplePhoto, getButton, pickFromLibrary } from '../e2e/support/media.js'
 import { captureScreen } from './support/capture-screen.js'
@@ -41,6 +41,15 @@ test('recorder', async ({ account, openDevice }) => {
   await getButton(page, 'Close').click()
   await expect(page.getByText('Discard this voice note?')).toBeVisible()
   await captureScreen(page, 'recorder-discard')
+})
+
+test('recorder with the microphone denied', async ({ account, openDevice }) => {
+  const { visitPath } = addOpenVisit(account)
+  const page = await openDevice(account, { controls: { isMicrophoneDenied: true } })
+
+  await restartApp(page, `${visitPath}/voice-note`)
+  await expect(getButton(page, 'Open settings')).toBeVisible()
+  await captureScreen(page, 'recorder-denied')
 })
 
 test('capture problems on a visit', async ({ account, openDevice }) => {

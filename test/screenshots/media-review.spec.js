@@ -33,7 +33,7 @@ test('viewer', async ({ account, openDevice }) => {
 
   await setControls(page, { isOffline: true })
   await getButton(page, 'Next').click()
-  await expect(page.getByText('This will download when')).toBeVisible()
+  await expect(page.getByText('The original needs signal')).toBeVisible()
   await captureScreen(page, 'viewer-offline')
 })
 

@@ -24,7 +24,7 @@ describe('viewer', () => {
 
   test('downloads the original when the signal returns', async () => {
     const app = await openViewer([photo], { isOnline: false })
-    await screen.findByText(/This will download when you have some/)
+    await screen.findByText('The original needs signal to download.')
 
     await flushUpdates(() => app.services.network.set({ isOnline: true }))
 

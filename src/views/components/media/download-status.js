@@ -24,7 +24,7 @@ export function DownloadStatus ({ media, file, style }) {
   }
   if (file.status !== 'failed') return null
   if (!isOnline) {
-    return <Banner isInset icon={WifiOff} style={style}>No signal. This will download when you have some.</Banner>
+    return <Banner isInset icon={WifiOff} style={style}>The original needs signal to download.</Banner>
   }
   if (media.uploadState !== 'done') {
     return <Banner isInset style={style}>Still uploading from the phone that recorded it.</Banner>

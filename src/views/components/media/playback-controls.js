@@ -63,8 +63,7 @@ export function PlaybackControls ({ playback, isAudio = false, accessory }) {
           isDisabled={!isReady}
           onChange={seek}
         />
-        <TimeText>{formatPreciseTime(lengthMs)}</TimeText>
-        {isShortScreen && accessory}
+        {isShortScreen && accessory ? accessory : <TimeText>{formatPreciseTime(lengthMs)}</TimeText>}
       </View>
       <View style={isShortScreen ? styles.row : styles.column}>
         {transport}
