@@ -1,6 +1,6 @@
 // What the devices were told was saved, kept apart from the app so that the invariants can check it.
 
-import { EDITING_PAUSE_MS } from '#core/records/apply-edit.js'
+import { EDITING_PAUSE_MS } from '#core/sync/queue-entry.js'
 
 export function createLedger () {
   // { device, collection, record }

@@ -4,7 +4,6 @@ import { setImmediate as flushMicrotasks } from 'node:timers/promises'
 
 import FakeTimers from '@sinonjs/fake-timers'
 
-import { STALL_TIMEOUT_MS } from '#core/sync/upload.js'
 import { DAY_MS } from '#shared/limits.js'
 
 import { createMemoryServer } from '../support/memory-server.js'
@@ -12,7 +11,7 @@ import { DEFAULT_TIME } from '../support/record-builders.js'
 import { listRecordPairs } from '../support/test-store.js'
 import { simulate } from './simulate.js'
 
-export const HORSE_RECORD_COLLECTIONS = ['visits', 'media', 'transcripts', 'auditEntries']
+const HORSE_RECORD_COLLECTIONS = ['visits', 'media', 'transcripts', 'auditEntries']
 export const SYNCED_COLLECTIONS = ['clients', 'horses', ...HORSE_RECORD_COLLECTIONS]
 
 function createMemoryBackend () {
@@ -21,7 +20,6 @@ function createMemoryBackend () {
     maxLatencyMs: 300,
     pausesMs: [0, 0, 0, 20, 100, 300, 1000, 6000, 70000],
     silentServerProbability: 0.005,
-    recoveryMs: STALL_TIMEOUT_MS,
     seed: (records) => listRecordPairs(records).forEach((pair) => server.putRecord(...pair)),
     connect: ({ userId, files }) => server.connect({ getUserId: () => userId, files }),
 

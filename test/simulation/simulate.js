@@ -2,7 +2,7 @@
 // actions under injected faults. Then the faults stop, the phones sync, and the invariants are checked.
 //
 // A backend has seed(records), connect({ userId, files }), setHorseSharing(horseId, isShared) and readState(), and
-// sets the pace: maxLatencyMs, pausesMs (between steps), silentServerProbability and recoveryMs (for timeouts to fire).
+// sets the pace: maxLatencyMs, pausesMs (between steps) and silentServerProbability.
 
 import { endEditingPeriod } from '#core/records/commands.js'
 import { selectIsHistoryLoaded } from '#core/records/selectors.js'
@@ -104,7 +104,6 @@ export async function simulate ({ seed, backend }) {
     }
 
     Object.assign(faults, NO_FAULTS)
-    await sleep(backend.recoveryMs)
     for (const device of devices) await bringOnline(device)
     const server = await syncUntilStable({ devices, backend, requests })
     const snapshots = await Promise.all(devices.map(takeSnapshot))

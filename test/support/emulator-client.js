@@ -14,8 +14,6 @@ import { listRecordPairs } from './test-store.js'
 
 const WRITES_PER_BATCH = 500
 
-const getServerTime = () => FieldValue.serverTimestamp()
-
 export async function loadRules (projectId) {
   const content = await readFile('firestore.rules', 'utf8')
   const url = `http://${HOST}:${PORTS.firestore}/emulator/v1/projects/${projectId}:securityRules`
@@ -31,13 +29,13 @@ export function connectFirestore ({ projectId, userId }) {
   return firestore
 }
 
-// records: { [collection]: [record] }, as record-builders.js makes them. getSyncedAt(record) backdates a document.
-export async function writeRecords (adminFirestore, records, { getSyncedAt = getServerTime } = {}) {
+// records: { [collection]: [record] }, as record-builders.js makes them.
+export async function writeRecords (adminFirestore, records) {
+  const serverTimes = { receivedAt: FieldValue.serverTimestamp(), syncedAt: FieldValue.serverTimestamp() }
   for (const pairs of splitIntoChunks(listRecordPairs(records), WRITES_PER_BATCH)) {
     const batch = adminFirestore.batch()
     for (const [collection, { id, ...fields }] of pairs) {
-      const serverTimes = 'syncedAt' in fields && { receivedAt: getSyncedAt(fields), syncedAt: getSyncedAt(fields) }
-      batch.set(adminFirestore.doc(`${collection}/${id}`), { ...fields, ...serverTimes })
+      batch.set(adminFirestore.doc(`${collection}/${id}`), { ...fields, ...('syncedAt' in fields && serverTimes) })
     }
     await batch.commit()
   }

@@ -33,7 +33,6 @@ const simulationBackend = {
   maxLatencyMs: 20,
   pausesMs: [0, 0, 20, 100, 200],
   silentServerProbability: 0,
-  recoveryMs: 100,
   seed: backend.seed,
   connect: backend.connect,
   readState,

@@ -25,9 +25,11 @@ export async function openSession ({ services, store, userId, deviceId }) {
     onCommit: (changes, { isUserChange }) => dispatch(groupsChanged({ groups: [...changes], isUserChange }))
   })
 
+  const sessionId = generateId()
+
   function getAuthor () {
     const authorName = selectAccount(getState()).user?.displayName ?? ''
-    return { userId, deviceId, authorName, generateId, now: clock.now() }
+    return { userId, deviceId, sessionId, authorName, generateId, now: clock.now() }
   }
 
   const session = { ...services, dispatch, getState, database, userId, deviceId, getAuthor }

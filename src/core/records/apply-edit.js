@@ -2,30 +2,28 @@
 
 import isEqual from 'fast-deep-equal'
 
-import { MINUTE_MS } from '#shared/limits.js'
-
 import { createUserError } from '../errors.js'
 import { getAuditEntriesKey } from '../storage/group-keys.js'
-import { createQueueEntry, describeRecord, endEditingPeriods, readQueueEntry, writeQueueEntry }
+import { createQueueEntry, describeRecord, endEditingPeriods, isPeriodOpen, readQueueEntry, writeQueueEntry }
   from '../sync/queue-entry.js'
 import { buildAuditEntry, isAuditedField } from './audit-entries.js'
 import { readRecord, writeRecord } from './stored-records.js'
 import { validateChanges } from './validate-fields.js'
 
-export const EDITING_PAUSE_MS = MINUTE_MS
-
 // The audit entry that typing may still rewrite. A value merged from another phone ends the period.
-async function findOpenAuditEntry (transaction, { entry, field, oldValue, now }) {
+async function findOpenAuditEntry (transaction, { entry, field, oldValue }, author) {
   const period = entry.editingPeriods[field]
-  if (period === undefined || now - period.lastEditAt >= EDITING_PAUSE_MS) return undefined
+  if (period === undefined || !isPeriodOpen(period, author)) return undefined
   const auditEntry = await transaction.get(getAuditEntriesKey(entry.visitId ?? entry.recordId), period.auditEntryId)
   return isEqual(auditEntry?.newValue, oldValue) ? auditEntry : undefined
 }
 
 // Returns the queue entry with the audit entry added.
 async function auditChange (transaction, { entry, record, field, oldValue, isTyping }, author) {
-  const { now, generateId, authorName } = author
-  const openAuditEntry = isTyping ? await findOpenAuditEntry(transaction, { entry, field, oldValue, now }) : undefined
+  const { now, sessionId, generateId, authorName } = author
+  const openAuditEntry = isTyping
+    ? await findOpenAuditEntry(transaction, { entry, field, oldValue }, author)
+    : undefined
   const auditEntry = buildAuditEntry({
     id: openAuditEntry?.id ?? generateId(),
     collection: entry.collection,
@@ -41,7 +39,7 @@ async function auditChange (transaction, { entry, record, field, oldValue, isTyp
 
   const nextEntry = openAuditEntry ? entry : endEditingPeriods(entry, [field])
   if (!isTyping) return { ...nextEntry, auditEntryIds: [...nextEntry.auditEntryIds, auditEntry.id] }
-  const period = { auditEntryId: auditEntry.id, lastEditAt: now }
+  const period = { auditEntryId: auditEntry.id, lastEditAt: now, sessionId }
   return { ...nextEntry, editingPeriods: { ...nextEntry.editingPeriods, [field]: period } }
 }
 

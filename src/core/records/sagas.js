@@ -12,7 +12,7 @@ import { loadHorses, loadShares } from './load-records.js'
 import { selectHorseSummaries } from './selectors.js'
 import { groupsChanged, groupsLoaded } from './slice.js'
 
-const VISITS_PER_BATCH = 250
+const VISITS_PER_BATCH = 200
 const RETRY_DELAY_MS = 5 * SECOND_MS
 
 // Recently visited horses come first.

@@ -4,6 +4,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 
 import { selectUserId } from '../auth/selectors.js'
+import { memoizeByGroup } from '../memoize-by-group.js'
 import { getShardId } from '../storage/group-keys.js'
 import { compareAuditEntries, compareCreationTimes, compareMedia, compareShares, compareVisits } from './ordering.js'
 
@@ -14,16 +15,6 @@ const keepLive = (record) => isLive(record) ? record : undefined
 const listRows = (groups) => Object.values(groups).flatMap(Object.values)
 const findInShards = (shards, id) => id ? shards[getShardId(id)]?.[id] : undefined
 const hasSameItems = (left, right) => left.length === right.length && left.every((item, index) => item === right[index])
-
-// Derives a list from a group once per group object, however many screens ask for it.
-function memoizeByGroup (buildList) {
-  const lists = new WeakMap()
-  return (group) => {
-    if (group === undefined) return NO_RECORDS
-    if (!lists.has(group)) lists.set(group, buildList(Object.values(group)))
-    return lists.get(group)
-  }
-}
 
 const listLiveVisits = memoizeByGroup((visits) => visits.filter(isLive).sort(compareVisits))
 const listLiveMedia = memoizeByGroup((media) => media.filter(isLive).sort(compareMedia))

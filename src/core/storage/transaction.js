@@ -40,7 +40,7 @@ export function createTransaction ({ storedValues, clock }) {
   }
 
   async function get (key, id) {
-    return (await getGroup(key))[id]
+    return (groups.get(key) ?? await getGroup(key))[id]
   }
 
   async function list (keys) {
@@ -50,7 +50,7 @@ export function createTransaction ({ storedValues, clock }) {
 
   // A null row removes the id.
   async function set (key, id, row) {
-    const group = await getGroup(key)
+    const group = groups.get(key) ?? await getGroup(key)
     if (row === null && !(id in group)) return
     if (row === null) delete group[id]
     else group[id] = row

@@ -3,7 +3,7 @@
 
 import { MINUTE_MS } from '#shared/limits.js'
 
-export const OVERLAP_MS = MINUTE_MS
+const OVERLAP_MS = MINUTE_MS
 
 function isAfter (position, other) {
   if (position.syncedAtMicros !== other.syncedAtMicros) return position.syncedAtMicros > other.syncedAtMicros

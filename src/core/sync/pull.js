@@ -64,17 +64,25 @@ async function storePage (transaction, session, { collection, scope, documents }
   for (const tombstone of tombstones) await removePurged(collection, tombstone)
 }
 
+// The request may fail before it is awaited, or never be awaited; allSettled marks its rejection as handled.
+function requestPage ({ remoteDatabase }, query) {
+  const request = withTimeout(remoteDatabase.listChanges({ ...query, pageSize: PAGE_SIZE }), PAGE_TIMEOUT_MS)
+  Promise.allSettled([request])
+  return request
+}
+
 async function pullScope (session, { collection, scope, onPage }) {
-  const { clock, database, remoteDatabase } = session
+  const { clock, database } = session
   const cursorId = getCursorId(collection, scope.name)
   const pullStartedAt = clock.now()
   let cursor = await database.transact((transaction) => transaction.get(CURSORS_KEY, cursorId))
-  let after = getStartPosition(cursor)
+  let request = requestPage(session, { collection, scope, after: getStartPosition(cursor) })
 
   while (true) {
-    const request = remoteDatabase.listChanges({ collection, scope, after, pageSize: PAGE_SIZE })
-    const { documents, position } = await withTimeout(request, PAGE_TIMEOUT_MS)
+    const { documents, position } = await request
     const isLastPage = documents.length < PAGE_SIZE
+    // The next page downloads while this one is stored.
+    if (!isLastPage) request = requestPage(session, { collection, scope, after: position })
     const nextCursor = advanceCursor(cursor, { position, isLastPage, pullStartedAt, now: clock.now() })
     if (documents.length === 0 && nextCursor === cursor) return
     const isStored = await database.transact(async (transaction) => {
@@ -88,7 +96,6 @@ async function pullScope (session, { collection, scope, onPage }) {
     onPage?.(documents.length)
     if (isLastPage) return
     cursor = nextCursor
-    after = position
   }
 }
 

@@ -3,12 +3,16 @@
 //   isNew           the server has not confirmed the record's creation
 //   baseVersions    changed field → the version that the edit replaced (null for the value at creation)
 //   auditEntryIds   finished audit entries to send
-//   editingPeriods  field → { auditEntryId, lastEditAt } while typing still rewrites that audit entry
+//   editingPeriods  field → { auditEntryId, lastEditAt, sessionId } while typing still rewrites that audit entry
 //   variants        media files to upload, in order; they wait while the media isDeleted
 //   refusal         why the server last refused the work, or null
 
+import { MINUTE_MS } from '#shared/limits.js'
+
 import { COLLECTIONS, getLineage } from '../records/collections.js'
 import { getShardKey } from '../storage/group-keys.js'
+
+export const EDITING_PAUSE_MS = MINUTE_MS
 
 export const getQueueEntryId = (collection, recordId) => `${collection}/${recordId}`
 export const getQueueKey = (recordId) => getShardKey('queue', recordId)
@@ -44,6 +48,11 @@ export function createQueueEntry ({ collection, record, now }) {
 export function describeRecord (collection, record) {
   const parent = COLLECTIONS[collection].getParent(record)
   return { parent, isDeleted: Boolean(record.deletedAt) }
+}
+
+// A pause or a restart ends a period. Math.abs covers a clock that was set back.
+export function isPeriodOpen (period, { now, sessionId }) {
+  return period.sessionId === sessionId && Math.abs(now - period.lastEditAt) < EDITING_PAUSE_MS
 }
 
 export function endEditingPeriods (entry, fields = Object.keys(entry.editingPeriods)) {

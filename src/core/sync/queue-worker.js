@@ -4,31 +4,34 @@
 import { buffers } from 'redux-saga'
 import { actionChannel, call, delay, fork, put, race, take, takeEvery } from 'redux-saga/effects'
 
+import { memoizeByGroup } from '../memoize-by-group.js'
 import { preferencesChanged } from '../preferences/slice.js'
 import { groupsChanged } from '../records/slice.js'
 import { recordRefusal } from './refusals.js'
 import { createRetrySchedule } from './retry-schedule.js'
-import { selectIsOnline, selectQueueEntries, selectQueueEntry } from './selectors.js'
+import { selectIsOnline, selectQueueEntry, selectQueueShards } from './selectors.js'
 import { deviceChanged, retryRequested, taskFinished } from './slice.js'
 
 const WAKE_ACTIONS = [groupsChanged, deviceChanged, preferencesChanged, retryRequested, taskFinished]
 
 // worker:
 //   concurrency
-//   isReady(state, entry)    whether the entry has a task for this worker now
+//   hasTask(entry)           whether the entry holds work for this worker
+//   isReady(state, entry)    whether that work can start now
 //   getPriority(entry)       lower goes first; queuedAt breaks ties
 //   runTask(session, entry)  a saga; may return a delay in milliseconds before the entry's next task
 //   onIdle()                 an optional saga, called when nothing is running or ready
-export function * runQueueWorker (session, { concurrency, isReady, getPriority, runTask, onIdle }) {
+export function * runQueueWorker (session, { concurrency, hasTask, isReady, getPriority, runTask, onIdle }) {
   const { clock, getState } = session
   const schedule = createRetrySchedule(clock)
   const runningIds = new Set()
+  const listEntriesWithTask = memoizeByGroup((entries) => entries.filter(hasTask))
   let retryRequestCount = 0
   // Sorted once and consumed from the end, so that a long queue is not scanned for every task.
   let candidates = []
 
   function canStart (entry) {
-    return entry !== undefined && !runningIds.has(entry.id) && !schedule.isWaiting(entry.id) &&
+    return entry !== undefined && hasTask(entry) && !runningIds.has(entry.id) && !schedule.isWaiting(entry.id) &&
       isReady(getState(), entry)
   }
 
@@ -44,7 +47,7 @@ export function * runQueueWorker (session, { concurrency, isReady, getPriority, 
     if (runningIds.size >= concurrency || !selectIsOnline(getState())) return undefined
     const entry = popCandidate()
     if (entry !== undefined) return entry
-    candidates = selectQueueEntries(getState()).filter(canStart)
+    candidates = Object.values(selectQueueShards(getState())).flatMap(listEntriesWithTask).filter(canStart)
       .sort((left, right) => getPriority(right) - getPriority(left) || right.queuedAt - left.queuedAt)
     return popCandidate()
   }

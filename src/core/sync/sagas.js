@@ -6,16 +6,15 @@ import { actionChannel, all, call, delay, flush, put, race, select, take, takeEv
 import { MINUTE_MS, SECOND_MS } from '#shared/limits.js'
 
 import { accountDeleted } from '../auth/slice.js'
-import { EDITING_PAUSE_MS } from '../records/apply-edit.js'
 import { pullAll } from './pull.js'
-import { endEditingPeriods, hasEditingPeriods, updateQueueEntry } from './queue-entry.js'
+import { endEditingPeriods, hasEditingPeriods, isPeriodOpen, updateQueueEntry } from './queue-entry.js'
 import { runQueueWorker } from './queue-worker.js'
 import { getRetryDelay } from './retry-schedule.js'
 import { selectIsOnline, selectQueueEntries } from './selectors.js'
 import { deviceChanged, pullRequested, pullSettled, restoreProgressed, retryRequested } from './slice.js'
 import { fileWorker, recordWorker, videoWorker } from './workers.js'
 
-export const PULL_INTERVAL_MS = 5 * MINUTE_MS
+const PULL_INTERVAL_MS = 5 * MINUTE_MS
 const EDITING_CHECK_INTERVAL_MS = 15 * SECOND_MS
 
 function * watchService (service) {
@@ -81,23 +80,19 @@ function * runPulls (session) {
   }
 }
 
-// Math.abs covers a clock that was set back.
-function endPausedPeriods (entry, now) {
-  const isPaused = (field) => Math.abs(now - entry.editingPeriods[field].lastEditAt) >= EDITING_PAUSE_MS
-  return endEditingPeriods(entry, Object.keys(entry.editingPeriods).filter(isPaused))
+function endExpiredPeriods (entry, author) {
+  const isExpired = (field) => !isPeriodOpen(entry.editingPeriods[field], author)
+  return endEditingPeriods(entry, Object.keys(entry.editingPeriods).filter(isExpired))
 }
 
-// Start-up ends every period: the field that was being typed in is gone.
-function * watchEditingPeriods ({ clock, database }) {
-  let endPeriods = (entry) => endEditingPeriods(entry)
+// Queues the audit entries of editing periods that no screen ended. After a failed write, the next check tries again.
+function * watchEditingPeriods ({ database, getAuthor }) {
   while (true) {
-    const entries = (yield select(selectQueueEntries)).filter(hasEditingPeriods)
-    const write = database.transact(async (transaction) => {
-      for (const entry of entries) await updateQueueEntry(transaction, entry, endPeriods)
-    })
-    // After a failed write, the next check tries again.
-    yield Promise.allSettled([write])
-    endPeriods = (entry) => endPausedPeriods(entry, clock.now())
+    for (const entry of (yield select(selectQueueEntries)).filter(hasEditingPeriods)) {
+      yield Promise.allSettled([database.transact((transaction) => (
+        updateQueueEntry(transaction, entry, (storedEntry) => endExpiredPeriods(storedEntry, getAuthor()))
+      ))])
+    }
     yield delay(EDITING_CHECK_INTERVAL_MS)
   }
 }

@@ -3,6 +3,7 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { selectAccount } from '../auth/selectors.js'
+import { memoizeByGroup } from '../memoize-by-group.js'
 import { getShardId } from '../storage/group-keys.js'
 import { getQueueEntryId, hasRecordChanges, isPending } from './queue-entry.js'
 
@@ -30,19 +31,14 @@ export function selectQueueEntries (state) {
 }
 
 // Cached per shard, so that acknowledging one entry of a large import does not recount the rest.
-const shardTotals = new WeakMap()
-
-function getShardTotals (shard) {
-  if (!shardTotals.has(shard)) {
-    const entries = Object.values(shard).filter(isPending)
-    shardTotals.set(shard, {
-      pendingCount: entries.length,
-      failedCount: entries.filter((entry) => entry.refusal !== null).length,
-      oldestTime: Math.min(...entries.map((entry) => entry.queuedAt))
-    })
+const getShardTotals = memoizeByGroup((entries) => {
+  const pendingEntries = entries.filter(isPending)
+  return {
+    pendingCount: pendingEntries.length,
+    failedCount: pendingEntries.filter((entry) => entry.refusal !== null).length,
+    oldestTime: Math.min(...pendingEntries.map((entry) => entry.queuedAt))
   }
-  return shardTotals.get(shard)
-}
+})
 
 const selectShardTotals = createSelector([selectQueueShards], (shards) => Object.values(shards).map(getShardTotals))
 

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '#shared/limits.js'
 
-export const REQUEST_TIMEOUT_MS = 30 * SECOND_MS
+const REQUEST_TIMEOUT_MS = 30 * SECOND_MS
 
 // The Firestore SDK waits forever for a server that accepts the connection and stays silent.
 export async function withTimeout (promise, timeoutMs = REQUEST_TIMEOUT_MS) {

@@ -10,7 +10,7 @@ import { uploadProgressed } from './slice.js'
 import { withTimeout } from './timeout.js'
 
 // Long enough for the server to hash a large video after the last byte.
-export const STALL_TIMEOUT_MS = 10 * MINUTE_MS
+const STALL_TIMEOUT_MS = 10 * MINUTE_MS
 const PROGRESS_STEP = 0.02
 
 // Android's uploader has no timeout, so an upload that reports no progress is abandoned.
@@ -43,9 +43,10 @@ export async function uploadNextFile (session, entry, abortController) {
   const media = await database.transact((transaction) => transaction.get(entry.groupKey, entry.recordId))
   if (media === undefined) throw createRefusal('unreadable', entry)
   const uri = files.getUri(getMediaPath(userId, media, variant))
-  if (!await files.exists(uri)) throw createRefusal('missing-file', entry)
-
-  await putFile(session, { media, variant, uri, abortController })
+  const hasFile = await files.exists(uri)
+  // A missing thumbnail is skipped, so that it cannot hold back the original.
+  if (!hasFile && variant === 'original') throw createRefusal('missing-file', entry)
+  if (hasFile) await putFile(session, { media, variant, uri, abortController })
 
   // The server has set uploadState, verifiedAt and the keys.
   const remote = variant === 'original' ? await withTimeout(remoteDatabase.getRecord('media', media.id)) : null

@@ -21,7 +21,8 @@ function isParentUnsent (state, { parent }) {
 
 export const recordWorker = {
   concurrency: 8,
-  isReady: (state, entry) => hasRecordChanges(entry) && !isParentUnsent(state, entry),
+  hasTask: hasRecordChanges,
+  isReady: (state, entry) => !isParentUnsent(state, entry),
   getPriority: (entry) => COLLECTION_ORDER.indexOf(entry.collection),
   * runTask (session, entry) {
     yield call(pushEntry, session, entry)
@@ -58,18 +59,20 @@ function * runUpload (session, entry) {
   }
 }
 
-const isUploadReady = (state, entry) => canUpload(state, entry) && !hasRecordChanges(entry)
+const hasOnlyUploads = (entry) => hasUploads(entry) && !hasRecordChanges(entry)
 
 export const fileWorker = {
   concurrency: 2,
-  isReady: (state, entry) => isUploadReady(state, entry) && !isVideoNext(entry),
+  hasTask: (entry) => hasOnlyUploads(entry) && !isVideoNext(entry),
+  isReady: canUpload,
   getPriority: (entry) => entry.variants[0] === 'thumbnail' ? 0 : 1,
   runTask: runUpload
 }
 
 export const videoWorker = {
   concurrency: 1,
-  isReady: (state, entry) => isUploadReady(state, entry) && isVideoNext(entry),
+  hasTask: (entry) => hasOnlyUploads(entry) && isVideoNext(entry),
+  isReady: canUpload,
   getPriority: () => 0,
   runTask: runUpload
 }

@@ -106,6 +106,17 @@ describe('an editing period', () => {
     expect(await listHistory()).toEqual([['', 'Trim'], ['Trim', 'Trim and shoe']])
   })
 
+  test('ends with a restart even when storage was full at start-up', async () => {
+    await typeNotes('Trim')
+    phone.database.writeError = new Error('Disk full')
+    phone = await phone.restart()
+    phone.database.writeError = null
+
+    await typeNotes('')
+
+    expect(await listHistory()).toEqual([['', 'Trim'], ['Trim', '']])
+  })
+
   test('sends the text at once and the audit entry after the pause', async () => {
     await phone.setOnline(true)
     await typeNotes('Trim')

@@ -160,6 +160,15 @@ test('stops a video in flight when the phone leaves Wi-Fi and the preference ask
   expect(signals[0].aborted).toBe(true)
 })
 
+test('uploads the original when its thumbnail is missing', async () => {
+  const phone = await startPhone({ isOnline: false })
+  await phone.services.files.remove(phone.getFileUri(await phone.capture(), 'thumbnail'))
+
+  await phone.setOnline(true)
+
+  expect(getUploadState(phone, 'media-1')).toBe('done')
+})
+
 test('marks media whose file is missing as failed', async () => {
   const phone = await startPhone({ isOnline: false })
   await phone.services.files.remove(phone.getFileUri(await phone.capture()))
