@@ -3,8 +3,7 @@
 import { splitIntoChunks } from '../shared/chunks.js'
 import { convertSnapshot, isStoredRecord, readDocument } from '../support/documents.js'
 import { canReadRecord } from '../support/horse-access.js'
-
-const MAX_IN_QUERY_VALUE_COUNT = 30
+import { MAX_IN_QUERY_VALUE_COUNT } from '../support/read-pages.js'
 
 function isLiveRecord (record) {
   return isStoredRecord(record) && !record.deletedAt

@@ -10,7 +10,7 @@ import { expect, test } from './support/fixtures.js'
 import { waitForCode } from './support/mailbox.js'
 import { getButton, readStoredFile } from './support/media.js'
 import { addHorseWithThreeVisits, createLink, openLink, PRIVATE_NOTE } from './support/shares.js'
-import { getHeading, getNotesField, takePhoto } from './support/visits.js'
+import { addBiscuit, getHeading, getNotesField, takePhoto } from './support/visits.js'
 
 const UNAVAILABLE_TITLE = 'This link is no longer available'
 
@@ -56,12 +56,13 @@ test('acceptance 10: with notes off, media and dates show and notes do not', asy
 })
 
 test('share: work done without signal is sent before its link is made', async ({ account, openDevice, context }) => {
-  const { horse, visits, sharePath } = addHorseWithThreeVisits(account)
-  const visitPath = `/horses/${horse.id}/visits/${visits[2].id}`
+  const horse = addBiscuit(account)
+  const visit = account.addVisit(horse, { startedAt: Date.now() - DAY_MS })
+  const visitPath = `/horses/${horse.id}/visits/${visit.id}`
   const app = await openDevice(account, { path: visitPath, controls: { isOffline: true } })
   await getNotesField(app).fill('Written in the van')
   await takePhoto(app)
-  await restartApp(app, `${sharePath}?visitId=${visits[2].id}`)
+  await restartApp(app, `/horses/${horse.id}/share`)
   await app.getByRole('switch', { name: 'Include notes' }).click()
   await expect(getButton(app, 'Create link')).toBeDisabled()
 
