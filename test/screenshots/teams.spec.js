@@ -102,7 +102,7 @@ test('sharing horses', async ({ account, openDevice }) => {
   await captureScreen(page, 'team-horses-offline')
   await restartApp(page, `/horses/${horse.id}/edit`)
   await page.getByRole('switch', { name: 'Share with team' }).scrollIntoViewIfNeeded()
-  await captureScreen(page, 'team-sharing-switch')
+  await captureScreen(page, 'team-sharing-switch-offline')
 })
 
 test('no horses to share', async ({ account, openDevice }) => {

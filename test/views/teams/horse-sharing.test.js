@@ -89,9 +89,12 @@ describe('the switch', () => {
     expect(screen.getByRole('switch', { name: 'Share with team' })).toBeChecked()
   })
 
-  test('is disabled without signal', async () => {
+  test('stays off without signal, and says why', async () => {
     await renderPage(path, { isOnline: false })
 
-    expect(screen.getByRole('switch', { name: 'Share with team' })).toBeDisabled()
+    await press('Share with team', 'switch')
+
+    expect(await screen.findByText('No signal. Sharing can’t be changed for now.')).toBeOnTheScreen()
+    expect(screen.getByRole('switch', { name: 'Share with team' })).not.toBeChecked()
   })
 })

@@ -6,6 +6,7 @@ import { selectIsOnline, selectTeam } from '#core/sync/selectors.js'
 import { setHorseSharing } from '#core/teams/commands.js'
 import { Switch } from '#views/components/switch.js'
 import { useConfirm } from '#views/hooks/use-confirm.js'
+import { useToast } from '#views/hooks/use-toast.js'
 
 import { useTeamCommand } from './use-team-command.js'
 
@@ -18,6 +19,7 @@ function describeSharing ({ isShared, isPending, isOnline }) {
 // Renders only for the horse's owner, and only while they are in a team.
 export function TeamSharingSwitch ({ horse, style }) {
   const confirm = useConfirm()
+  const showToast = useToast()
   const runTeamCommand = useTeamCommand()
   const user = useSelector(selectUser)
   const team = useSelector(selectTeam)
@@ -39,6 +41,8 @@ export function TeamSharingSwitch ({ horse, style }) {
   }
 
   async function changeSharing (shouldShare) {
+    // Disabling the row would also fade the text that explains why.
+    if (!isOnline) return showToast({ message: 'No signal. Sharing can’t be changed for now.' })
     if (shouldShare && !await confirmSharing()) return
     setPendingValue(shouldShare)
     await runTeamCommand(
@@ -53,7 +57,7 @@ export function TeamSharingSwitch ({ horse, style }) {
       label='Share with team'
       description={describeSharing({ isShared, isPending, isOnline })}
       value={isShared}
-      isDisabled={isPending || !isOnline}
+      isDisabled={isPending}
       onChange={changeSharing}
       style={style}
     />

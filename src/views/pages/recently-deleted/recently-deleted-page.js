@@ -24,7 +24,7 @@ export function RecentlyDeletedPage () {
 
   const banner = (
     <>
-      <OfflineBanner>No signal. A restore is saved on this phone, and must be sent within the 30 days.</OfflineBanner>
+      <OfflineBanner>No signal. You can restore now, but find signal before the days run out.</OfflineBanner>
       {hasFailed && (
         <Banner tone='error' actionLabel='Try again' onAction={reload}>
           Deleted photos, videos and voice notes couldn’t be listed. They are still kept.

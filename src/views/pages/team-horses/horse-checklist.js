@@ -60,7 +60,7 @@ export function HorseChecklist ({ entries, selection }) {
         Teammates see a shared horse’s whole history and notes. Of the client, they see only the name and yard.
       </Text>
       <SearchField value={query} onChangeText={setQuery} placeholder='Horse, client or yard' />
-      <SectionLabel label='Your horses' detail={`${selectedCount} of ${entries.length}`} isAboveRows />
+      <SectionLabel label='Your horses' detail={`${selectedCount} ticked`} isAboveRows />
       {visibleEntries.length > 1 && (
         <SelectAllRow
           label={hasQuery ? `All ${visibleEntries.length} found` : 'All horses'}

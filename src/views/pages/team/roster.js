@@ -17,7 +17,7 @@ export function Roster ({ isLoading }) {
         <SectionLabel label='Farriers' isAboveRows={isLoading} />
         {isLoading
           ? <SkeletonRows rowCount={2} />
-          : <Text color='textSecondary'>This list needs signal. Shared horses work without it.</Text>}
+          : <Text color='textSecondary'>The list of farriers needs a connection.</Text>}
       </>
     )
   }

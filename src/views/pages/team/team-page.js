@@ -1,7 +1,8 @@
 import Users from 'lucide-react-native/icons/users'
 import { StyleSheet } from 'react-native'
-import { useSelector } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
+import { syncNow } from '#core/sync/commands.js'
 import { selectIsOnline, selectTeam } from '#core/sync/selectors.js'
 import { selectIsTeamOwner, selectReceivedInvitations } from '#core/teams/selectors.js'
 import { SPACING } from '#styles/spacing.js'
@@ -21,6 +22,7 @@ import { Roster } from './roster.js'
 import { SharingSummary } from './sharing-summary.js'
 
 export function TeamPage () {
+  const dispatch = useDispatch()
   const team = useSelector(selectTeam)
   const isOwner = useSelector(selectIsTeamOwner)
   const isOnline = useSelector(selectIsOnline)
@@ -38,7 +40,8 @@ export function TeamPage () {
     </>
   )
 
-  const pageProps = { title: 'Team', banner, onRefresh: reload, contentStyle: styles.content }
+  const refresh = () => Promise.all([dispatch(syncNow()), reload()])
+  const pageProps = { title: 'Team', banner, onRefresh: refresh, contentStyle: styles.content }
 
   if (team) {
     return (
