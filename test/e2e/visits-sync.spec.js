@@ -16,6 +16,7 @@ async function signInWithCode (page, email, emailCount) {
   await fillField(page, 'Email', email)
   await getButton(page, 'Send code').click()
   await fillField(page, 'Code', await waitForCode(email, emailCount))
+  await getButton(page, 'Sign in').click()
 }
 
 test('offline visit sync: a visit recorded with no signal reaches a second phone', async ({ openDevice }) => {

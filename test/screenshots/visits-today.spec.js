@@ -1,6 +1,6 @@
 import { DAY_MS } from '#shared/limits.js'
 
-import { restartApp, setControls } from '../e2e/support/device.js'
+import { restartApp, setControls, signIn } from '../e2e/support/device.js'
 import { expect, test } from '../e2e/support/fixtures.js'
 import { getButton } from '../e2e/support/media.js'
 import { addBiscuit, getHeading, getTopPage } from '../e2e/support/visits.js'
@@ -49,6 +49,17 @@ test('today with no visits and nothing due', async ({ account, openDevice }) => 
   const page = await openDevice(account)
   await expect(getHeading(page, 'No visits yet today')).toBeVisible()
   await captureScreen(page, 'today-empty')
+})
+
+test('today while a new phone fetches its records', async ({ account, openDevice }) => {
+  addBiscuit(account)
+  await account.save()
+  const page = await openDevice(null)
+  // The query for visits gets no answer, which holds the restore partway.
+  await page.route(/runQuery/, (route) => route.request().postData()?.includes('"visits"') || route.continue())
+  await Promise.all([signIn(page, account.user), getButton(page, 'Start without waiting').click()])
+  await expect(getButton(page, 'New visit')).toBeVisible()
+  await captureScreen(page, 'today-restoring')
 })
 
 test('today with long names', async ({ account, openDevice }) => {

@@ -50,6 +50,18 @@ test('a horse with an open visit continues it', async () => {
   expect(select(selectHorseVisits, 'horse-2')).toHaveLength(1)
 })
 
+test('a horse added from Pick horse goes straight to its visit', async () => {
+  await renderPickHorse()
+  await press('Add client')
+  await fillField('Name', 'Jo Whitaker')
+  await press('Save client')
+  await fillField('Name', 'Monty')
+  await press('Save and start visit')
+
+  expect(await screen.findByRole('button', { name: 'End visit' })).toBeOnTheScreen()
+  expect(await findHeading('Monty')).toBeOnTheScreen()
+})
+
 test('Undo removes a visit that has just started', async () => {
   const { select } = await renderPickHorse()
   await press(/Bramble/)

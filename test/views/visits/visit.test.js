@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
+import { syncNow } from '#core/sync/commands.js'
 import { HOUR_MS, MINUTE_MS } from '#shared/limits.js'
 
 import { createManualClock } from '../../support/memory-services.js'
@@ -145,6 +146,14 @@ test('another farrier’s visit names its author and has no control that changes
   expect(screen.getByText('Stood well')).toBeOnTheScreen()
   expect(screen.queryAllByRole('checkbox')).toEqual([])
   expect(screen.queryAllByRole('button', { name: /End visit|Photo|Delete|Date of work|Add tag/ })).toEqual([])
+})
+
+test('another farrier’s notes update when they sync', async () => {
+  const { dispatch, getVisit, server } = await renderVisit(buildTeammateOptions({ notes: 'Stood well' }))
+  const fieldVersions = { notes: { time: DEFAULT_TIME + 1, deviceId: 'their-phone' } }
+  server.putRecord('visits', { ...getVisit(), notes: 'Stood well, then fidgeted', fieldVersions })
+  await flushUpdates(() => dispatch(syncNow()))
+  expect(screen.getByText('Stood well, then fidgeted')).toBeOnTheScreen()
 })
 
 test('a teammate’s visit to their own horse cannot be shared', async () => {

@@ -2,10 +2,10 @@ import { endVisitFieldTyping, typeVisitField } from '#core/visits/commands.js'
 import { useTypedText } from '#views/hooks/use-typed-text.js'
 
 // useTypedText for visit[field].
-export function useTypedField ({ visit, field, ...options }) {
+export function useTypedField ({ visit, field, value = visit[field], ...options }) {
   return useTypedText({
-    value: visit[field],
-    save: (value) => typeVisitField(visit, field, value),
+    value,
+    save: (typedValue) => typeVisitField(visit, field, typedValue),
     endEditing: () => endVisitFieldTyping(visit, field),
     ...options
   })

@@ -8,12 +8,13 @@ import { MissingRecordPage } from '#views/pages/missing-record/missing-record-pa
 
 import { useIsHorseLoaded } from './use-horse-history.js'
 
-// Renders Page with the route's visit and horse, or the loading or missing state.
-export function VisitRoute ({ Page }) {
+// Renders Page with the route's visit and horse, or the loading or missing state. isSameVisit(previous, next) can
+// skip the changes that Page does not show.
+export function VisitRoute ({ Page, isSameVisit }) {
   const { horseId, visitId } = useParams()
   const isLoaded = useIsHorseLoaded(horseId)
   const horse = useSelector((state) => selectHorseById(state, horseId))
-  const visit = useSelector((state) => selectVisit(state, horseId, visitId))
+  const visit = useSelector((state) => selectVisit(state, horseId, visitId), isSameVisit)
 
   if (visit) return <Page key={visit.id} visit={visit} horse={horse} />
   if (!horse || isLoaded) return <MissingRecordPage recordName='visit' />

@@ -7,7 +7,7 @@ import { listHoofPhotos, listHoofVisits } from '#core/hooves/hoof-history.js'
 import { selectHorseById } from '#core/records/selectors.js'
 import { selectHorseTimeline, selectIsHorseMediaLoaded } from '#core/visits/selectors.js'
 import { HOOF_LABELS, HOOF_POSITIONS } from '#shared/vocabulary.js'
-import { PAGE_PADDING } from '#styles/spacing.js'
+import { PAGE_PADDING, SPACING } from '#styles/spacing.js'
 import { EmptyState } from '#views/components/empty-state.js'
 import { PageList } from '#views/components/page-list.js'
 import { SectionLabel } from '#views/components/section-label.js'
@@ -86,5 +86,5 @@ function HoofHistory ({ horse, hoofPosition }) {
 }
 
 const styles = StyleSheet.create({
-  padded: { paddingHorizontal: PAGE_PADDING, paddingTop: PAGE_PADDING }
+  padded: { paddingHorizontal: PAGE_PADDING, paddingTop: PAGE_PADDING, paddingBottom: SPACING.xs }
 })

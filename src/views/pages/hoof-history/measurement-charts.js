@@ -26,7 +26,7 @@ function MeasurementChart ({ label, format, minSpan, points }) {
 
   return (
     <>
-      <SectionLabel label={label} detail={`Last ${formatValue(points.at(-1).value)}`} />
+      <SectionLabel label={label} detail={`Latest ${formatValue(points.at(-1).value)}`} />
       <LineChart label={label} points={points} minSpan={minSpan} formatValue={formatValue} />
     </>
   )

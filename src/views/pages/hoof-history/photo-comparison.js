@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
 import { groupPhotosByView, pickPhotoPair } from '#core/hooves/hoof-history.js'
@@ -7,6 +7,7 @@ import { describeInterval } from '#shared/date-interval.js'
 import { formatCalendarDate } from '#shared/local-time.js'
 import { HOOF_VIEW_LABELS } from '#shared/vocabulary.js'
 import { SPACING } from '#styles/spacing.js'
+import { createThemedStyles } from '#styles/theme.js'
 import { Chip } from '#views/components/chip.js'
 import { ChipGroup } from '#views/components/chip-group.js'
 import { MediaImage } from '#views/components/media/media-image.js'
@@ -28,6 +29,7 @@ function listPhotoGroups (photos) {
 
 // Two photos side by side, chosen from the strip under them. photos is newest first.
 export function PhotoComparison ({ photos }) {
+  const styles = useStyles()
   const [groupLabel, setGroupLabel] = useState(null)
   const [pickedIds, setPickedIds] = useState([])
   const groups = listPhotoGroups(photos)
@@ -51,9 +53,9 @@ export function PhotoComparison ({ photos }) {
         <View style={styles.pair}>
           {pair.map((photo) => <ComparedPhoto key={photo.media.id} photo={photo} />)}
           {pair.length === 1 && (
-            <Text variant='detail' color='textSecondary' style={styles.hint}>
-              The next photo of this view will show here, side by side.
-            </Text>
+            <View style={[styles.half, styles.placeholder]}>
+              <Text variant='detail' color='textSecondary' style={styles.hint}>The next photo will show here.</Text>
+            </View>
           )}
         </View>
         {group.photos.length > 2 && (
@@ -70,6 +72,7 @@ export function PhotoComparison ({ photos }) {
 }
 
 function ComparedPhoto ({ photo: { media, visit, date } }) {
+  const styles = useStyles()
   const navigate = useNavigate()
   const dateLabel = formatCalendarDate(date)
 
@@ -87,9 +90,10 @@ function ComparedPhoto ({ photo: { media, visit, date } }) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   content: { gap: SPACING.sm },
   pair: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   half: { flex: 1 },
-  hint: { flex: 1, textAlign: 'center' }
-})
+  placeholder: { alignSelf: 'stretch', justifyContent: 'center', backgroundColor: colors.surfaceMuted },
+  hint: { padding: SPACING.md, textAlign: 'center' }
+}))

@@ -13,6 +13,7 @@ import { Touchable } from '#views/components/touchable.js'
 
 const TILE_SIZE = 80
 
+// photos is newest first. The strip runs oldest to newest, like the pair and the charts, and opens at its end.
 export function PhotoStrip ({ photos, selectedPhotos, onPick }) {
   const styles = useStyles()
 
@@ -42,7 +43,8 @@ export function PhotoStrip ({ photos, selectedPhotos, onPick }) {
     <View style={styles.strip}>
       <FlashList
         horizontal
-        data={photos}
+        data={photos.toReversed()}
+        initialScrollIndex={photos.length - 1}
         keyExtractor={({ media }) => media.id}
         renderItem={renderItem}
         showsHorizontalScrollIndicator={false}

@@ -1,6 +1,5 @@
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useSelector } from 'react-redux'
 import { useSearchParams } from 'react-router-native'
 
 import { selectHorseTimeline } from '#core/visits/selectors.js'
@@ -8,6 +7,7 @@ import { hasEveryTag, listTagsInUse } from '#core/visits/tag-filter.js'
 import { joinParts } from '#shared/visit-text.js'
 import { SPACING } from '#styles/spacing.js'
 import { Button } from '#views/components/button.js'
+import { EmptyState } from '#views/components/empty-state.js'
 import { PageList } from '#views/components/page-list.js'
 import { SectionLabel } from '#views/components/section-label.js'
 import { SkeletonRows } from '#views/components/skeleton-rows.js'
@@ -15,6 +15,7 @@ import { TagFilter } from '#views/components/tag-filter.js'
 import { Text } from '#views/components/text.js'
 import { buildTimelineItems } from '#views/components/visits/timeline-items.js'
 import { useIsHorseLoaded } from '#views/components/visits/use-horse-history.js'
+import { useTopPageSelector } from '#views/hooks/use-top-page-selector.js'
 
 import { HorseOverview } from './horse-overview.js'
 import { TimelineRow } from './timeline-row.js'
@@ -29,7 +30,7 @@ function useSelectedTags () {
 // The whole page is one virtualised list: the overview and the first year's heading are its header.
 export function Timeline ({ horse }) {
   const isLoaded = useIsHorseLoaded(horse.id)
-  const visits = useSelector((state) => selectHorseTimeline(state, horse.id))
+  const visits = useTopPageSelector((state) => selectHorseTimeline(state, horse.id))
   const [selectedTags, setSelectedTags] = useSelectedTags()
 
   const [firstYear, ...items] = useMemo(() => (
@@ -65,16 +66,18 @@ export function Timeline ({ horse }) {
 }
 
 function NoVisits ({ isFiltered, onClearFilter }) {
+  if (!isFiltered) {
+    return <EmptyState title='No visits yet' message='Each visit will be listed here, with its photos and notes.' />
+  }
+
   return (
-    <View style={styles.empty}>
-      <Text variant='name'>{isFiltered ? 'No visit has all of those tags' : 'No visits yet'}</Text>
-      {isFiltered
-        ? <Button variant='link' label='Show all visits' onPress={onClearFilter} />
-        : <Text color='textSecondary'>Start the first one below. Its time is recorded for you.</Text>}
+    <View style={styles.noMatch}>
+      <Text variant='name'>No visit has all of those tags</Text>
+      <Button variant='link' label='Show all visits' onPress={onClearFilter} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  empty: { alignItems: 'flex-start', gap: SPACING.xs, paddingTop: SPACING.md }
+  noMatch: { alignItems: 'flex-start', paddingTop: SPACING.lg }
 })

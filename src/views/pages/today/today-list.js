@@ -21,6 +21,7 @@ import { Text } from '#views/components/text.js'
 import { useNow } from '#views/hooks/use-now.js'
 import { useRefreshControl } from '#views/hooks/use-refresh-control.js'
 import { useToday } from '#views/hooks/use-today.js'
+import { useTopPageSelector } from '#views/hooks/use-top-page-selector.js'
 
 import { DueHorseRow } from './due-horse-row.js'
 import { buildTodayItems } from './today-items.js'
@@ -31,9 +32,9 @@ export function TodayList () {
   const now = useNow()
   const today = useToday()
   const isRestored = useSelector(selectIsRestored)
-  const recentVisits = useSelector(selectRecentVisits)
+  const recentVisits = useTopPageSelector(selectRecentVisits)
   const horseEntries = useSelector(selectHorseEntries)
-  const horseSummaries = useSelector(selectHorseSummaries)
+  const horseSummaries = useTopPageSelector(selectHorseSummaries)
   const refreshControl = useRefreshControl(() => dispatch(syncNow()))
 
   // Until every visit has been restored, a horse that was shod last week could read as overdue.
@@ -81,5 +82,5 @@ function NoVisits () {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingTop: SPACING.lg },
-  empty: { paddingTop: SPACING.xxl }
+  empty: { paddingTop: '20%' }
 })

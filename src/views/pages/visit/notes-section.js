@@ -6,6 +6,8 @@ import { SaveFailureBanner } from '#views/components/visits/save-failure-banner.
 import { useTypedField } from '#views/components/visits/use-typed-field.js'
 import { useLeaveGuard } from '#views/hooks/use-leave-guard.js'
 
+import { useVisitNotes } from './visit-notes.js'
+
 const COUNTER_THRESHOLD = 500
 const STATUS_LABELS = { saving: 'Saving…', saved: 'Saved', failed: 'Not saved' }
 
@@ -19,7 +21,7 @@ function parseNotes (text) {
 }
 
 export function NotesSection ({ visit }) {
-  const notes = useTypedField({ visit, field: 'notes', parseText: parseNotes })
+  const notes = useTypedField({ visit, field: 'notes', value: useVisitNotes(visit), parseText: parseNotes })
   const { text, error, status, hasUnsavedText, changeText, endTyping } = notes
   const remainingCount = MAX_NOTES_LENGTH - text.length
   useLeaveGuard(hasUnsavedText, { title: 'Leave your notes unsaved?', message: 'Some haven’t been saved.' })

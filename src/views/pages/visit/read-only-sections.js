@@ -13,9 +13,12 @@ import { Tag } from '#views/components/tag.js'
 import { TagList } from '#views/components/tag-list.js'
 import { Text } from '#views/components/text.js'
 
+import { useVisitNotes } from './visit-notes.js'
+
 // Another farrier's visit, as text with no controls. Empty fields are omitted.
 export function ReadOnlySections ({ visit }) {
   const { toeLengthUnit } = useSelector(selectPreferences)
+  const notes = useVisitNotes(visit)
   const conditions = listVisitConditions(visit)
   const hooves = HOOF_POSITIONS
     .map((position) => ({ position, description: describeHoof(visit, position, toeLengthUnit) }))
@@ -36,7 +39,7 @@ export function ReadOnlySections ({ visit }) {
           </TagList>
         </>
       )}
-      <TextSection label='Notes' text={visit.notes.trim()} />
+      <TextSection label='Notes' text={notes.trim()} />
       {visit.tags.length > 0 && <><SectionLabel label='Tags' /><TagList tags={visit.tags} /></>}
       {hooves.length > 0 && <SectionLabel label='Shoes and measurements' />}
       <View style={styles.hooves}>

@@ -31,11 +31,12 @@ import { SymptomsSection } from './symptoms-section.js'
 import { TagsSection } from './tags-section.js'
 import { useSharePath } from './use-share-path.js'
 import { useEndVisit, useStartToast } from './use-visit-toasts.js'
+import { isSameApartFromNotes } from './visit-notes.js'
 import { VisitStatus } from './visit-status.js'
 import { WorkSection } from './work-section.js'
 
 export function VisitPage () {
-  return <VisitRoute Page={VisitView} />
+  return <VisitRoute Page={VisitView} isSameVisit={isSameApartFromNotes} />
 }
 
 function VisitView ({ visit, horse }) {
@@ -76,12 +77,12 @@ function VisitView ({ visit, horse }) {
 
 // What a plain visit needs comes first; hooves and soundness are optional and follow it.
 function EditableSections ({ visit, isOpen }) {
-  const horseVisits = useSelector((state) => selectHorseTimeline(state, visit.horseId))
-  const lastVisit = findLastVisit(horseVisits, visit)
+  const lastVisit = useSelector((state) => findLastVisit(selectHorseTimeline(state, visit.horseId), visit))
+  const repeatableVisit = useSelector((state) => findRepeatableVisit(selectHorseTimeline(state, visit.horseId), visit))
 
   return (
     <>
-      <WorkSection visit={visit} isOpen={isOpen} repeatableVisit={findRepeatableVisit(horseVisits, visit)} />
+      <WorkSection visit={visit} isOpen={isOpen} repeatableVisit={repeatableVisit} />
       {isOpen && lastVisit && <LastVisitSummary lastVisit={lastVisit} />}
       <VisitMediaSection visit={visit} />
       <SymptomsSection visit={visit} lastVisit={lastVisit} />
