@@ -24,7 +24,10 @@ export function Button ({ label, onPress, icon, variant = 'primary', size, isBus
   // A second tap can arrive before isPending has rendered.
   const isPendingRef = useRef(false)
 
-  const { color, isFilled } = VARIANTS[variant]
+  const { isFilled } = VARIANTS[variant]
+  // A faded accent is unreadable in sunlight, so a disabled filled button changes colour instead.
+  const isMuted = isFilled && touchableProps.isDisabled
+  const color = isMuted ? 'textMuted' : VARIANTS[variant].color
   const isLarge = size ? size === 'large' : isFilled
   const hasSpinner = isBusy || isPending
 
@@ -48,7 +51,7 @@ export function Button ({ label, onPress, icon, variant = 'primary', size, isBus
       aria-busy={hasSpinner}
       isFilled={isFilled}
       onPress={handlePress}
-      style={[styles.button, isLarge && styles.large, styles[variant], style]}
+      style={[styles.button, isLarge && styles.large, styles[variant], isMuted && styles.muted, style]}
       {...touchableProps}
     >
       {hasSpinner && <ActivityIndicator aria-hidden color={colors[color]} />}
@@ -77,6 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
   large: { minHeight: MAIN_ACTION_HEIGHT },
   primary: { backgroundColor: colors.accent },
   danger: { backgroundColor: colors.error },
+  muted: { backgroundColor: colors.surfaceMuted, opacity: 1 },
   secondary: { borderWidth: 1, borderColor: colors.border },
   dangerOutline: { borderWidth: 1, borderColor: colors.error },
   link: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 0 },

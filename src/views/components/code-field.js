@@ -10,6 +10,7 @@ import { MAX_COMPACT_FONT_SCALE } from '#styles/typography.js'
 import { Field } from './field.js'
 import { Text } from './text.js'
 
+// Keeps the last `length` digits, so that typing or pasting after a wrong code replaces it.
 export function CodeField ({ length, value, onChangeText, error, ...inputProps }) {
   const styles = useStyles()
   const [isFocused, setIsFocused] = useState(false)

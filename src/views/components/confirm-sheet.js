@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '#styles/spacing.js'
 
@@ -15,21 +15,11 @@ export function ConfirmSheet ({
   const [typedText, setTypedText] = useState('')
   const canConfirm = !requiredText || typedText.trim() === requiredText
 
+  // With a field, the buttons share one row, so that all three fit above the keyboard of a small phone.
+  const buttonProps = requiredText ? { size: 'large', style: styles.rowButton } : {}
+
   const footer = (
     <>
-      <Button
-        variant={isDestructive ? 'danger' : 'primary'}
-        label={confirmLabel}
-        isDisabled={!canConfirm}
-        onPress={() => onAnswer(true)}
-      />
-      <Button variant='secondary' label={cancelLabel} onPress={() => onAnswer(false)} />
-    </>
-  )
-
-  return (
-    <Sheet isOpen onClose={() => onAnswer(false)} title={title} footer={footer}>
-      {Boolean(message) && <Text color='textSecondary'>{message}</Text>}
       {Boolean(requiredText) && (
         <TextField
           label={`Type ${requiredText} to confirm`}
@@ -40,10 +30,29 @@ export function ConfirmSheet ({
           style={styles.field}
         />
       )}
+      <View style={[styles.buttons, requiredText && styles.buttonRow]}>
+        <Button
+          variant={isDestructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          isDisabled={!canConfirm}
+          onPress={() => onAnswer(true)}
+          {...buttonProps}
+        />
+        <Button variant='secondary' label={cancelLabel} onPress={() => onAnswer(false)} {...buttonProps} />
+      </View>
+    </>
+  )
+
+  return (
+    <Sheet isOpen onClose={() => onAnswer(false)} title={title} footer={footer}>
+      {Boolean(message) && <Text color='textSecondary'>{message}</Text>}
     </Sheet>
   )
 }
 
 const styles = StyleSheet.create({
-  field: { marginTop: SPACING.lg }
+  field: { marginBottom: SPACING.sm },
+  buttons: { gap: SPACING.sm },
+  buttonRow: { flexDirection: 'row-reverse' },
+  rowButton: { flex: 1 }
 })

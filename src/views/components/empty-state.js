@@ -11,7 +11,7 @@ import { Text } from './text.js'
 export function EmptyState ({ title, message, icon, actionLabel, actionIcon, onAction, style, children }) {
   return (
     <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={[styles.content, style]}>
-      {icon ? <Icon icon={icon} size={48} color='border' /> : <HorseshoeDrawing />}
+      {icon ? <Icon icon={icon} size={56} strokeWidth={1} color='border' /> : <HorseshoeDrawing />}
       <Text role='heading' aria-level={2} variant='title' style={styles.title}>{title}</Text>
       {Boolean(message) && <Text color='textSecondary'>{message}</Text>}
       {Boolean(actionLabel) && (

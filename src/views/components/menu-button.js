@@ -1,10 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
 
-import { SPACING } from '#styles/spacing.js'
-
-import { IconButton } from './icon-button.js'
+import { HeaderButton } from './header-button.js'
 import { Menu } from './menu.js'
 
 export function MenuButton ({ items, label = 'More', title = label }) {
@@ -12,13 +9,8 @@ export function MenuButton ({ items, label = 'More', title = label }) {
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={label} onPress={() => setIsOpen(true)} style={styles.button} />
+      <HeaderButton icon={Ellipsis} label={label} onPress={() => setIsOpen(true)} />
       <Menu isOpen={isOpen} onClose={() => setIsOpen(false)} title={title} items={items} />
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  // Aligns the icon, rather than its touch target, with the page's padding.
-  button: { marginRight: -SPACING.md }
-})

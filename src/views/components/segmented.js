@@ -7,7 +7,15 @@ import { MAX_COMPACT_FONT_SCALE } from '#styles/typography.js'
 import { Text } from './text.js'
 import { Touchable } from './touchable.js'
 
-// options is [{ value, label, 'aria-label'? }]. Segments are equal unless a label needs more room.
+const WIDE_SEGMENT_RATIO = 1.6
+const REGULAR_CHARACTER_COUNT = 7
+
+// Segments are equal unless a label needs more room.
+function getRelativeWidth ({ label, isWide }) {
+  return Math.max(label.length / REGULAR_CHARACTER_COUNT, isWide ? WIDE_SEGMENT_RATIO : 1)
+}
+
+// options is [{ value, label, 'aria-label'?, isWide? }].
 export function Segmented ({ label, options, value, onChange, isDisabled, style }) {
   const styles = useStyles()
 
@@ -15,7 +23,7 @@ export function Segmented ({ label, options, value, onChange, isDisabled, style 
     <View role='radiogroup' aria-label={label} style={[styles.group, style]}>
       {options.map((option, index) => {
         const isSelected = option.value === value
-        const flexGrow = Math.max(option.label.length + 2, 8)
+        const flexGrow = getRelativeWidth(option)
         return (
           <Touchable
             key={String(option.value)}

@@ -1,12 +1,12 @@
 import X from 'lucide-react-native/icons/x'
 import { useEffect, useRef } from 'react'
-import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native'
 import ActionSheet from 'react-native-actions-sheet'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { PAGE_PADDING, SPACING } from '#styles/spacing.js'
+import { HEADER_HEIGHT, PAGE_PADDING, SPACING } from '#styles/spacing.js'
 import { createThemedStyles, SCRIM_COLOR } from '#styles/theme.js'
 
 import { IconButton } from './icon-button.js'
@@ -24,14 +24,19 @@ function OpenSheet ({ onClose, title, footer, isScrollable = true, children }) {
   const insets = useSafeAreaInsets()
   const isMotionReduced = useReducedMotion()
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height)
-  const maxHeight = useWindowDimensions().height - insets.top - Math.max(keyboardHeight, insets.bottom) - SPACING.xl
+  const { width, height } = useWindowDimensions()
+  const maxHeight = height - insets.top - Math.max(keyboardHeight + SPACING.sm, insets.bottom + HEADER_HEIGHT)
 
+  // ActionSheet knows only of a keyboard that opens after it, and positions itself for one window size, so it is keyed
+  // by width and shown again after a rotation.
   useEffect(() => {
+    Keyboard.dismiss()
     sheetRef.current.show()
-  }, [])
+  }, [width])
 
   return (
     <ActionSheet
+      key={width}
       ref={sheetRef}
       onClose={() => onClose()}
       animated={!isMotionReduced}

@@ -11,7 +11,7 @@ export function Touchable ({ role = 'button', isFilled = false, isDisabled = fal
     <Pressable
       role={role}
       disabled={isDisabled}
-      style={({ pressed }) => [style, pressed && pressedStyle, isDisabled && styles.disabled]}
+      style={({ pressed }) => [isDisabled && styles.disabled, style, pressed && pressedStyle]}
       {...pressableProps}
     />
   )

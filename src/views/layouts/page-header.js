@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import X from 'lucide-react-native/icons/x'
 import { View } from 'react-native'
 
-import { PAGE_PADDING, SPACING } from '#styles/spacing.js'
+import { HEADER_HEIGHT, PAGE_PADDING, SPACING } from '#styles/spacing.js'
 import { createThemedStyles } from '#styles/theme.js'
 import { MAX_COMPACT_FONT_SCALE } from '#styles/typography.js'
 import { IconButton } from '#views/components/icon-button.js'
@@ -32,7 +32,7 @@ export function PageHeader ({ title, subtitle, backIcon, headerRight }) {
 
 const useStyles = createThemedStyles((colors) => ({
   header: {
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: PAGE_PADDING,

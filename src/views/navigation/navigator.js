@@ -1,6 +1,6 @@
 // Renders the navigation stack. Covered pages and inactive tabs stay mounted, so they keep their state and scroll.
 
-import { useCallback, useEffect, useReducer } from 'react'
+import { useCallback, useLayoutEffect, useReducer } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { matchRoutes, parsePath } from 'react-router-native'
 
@@ -30,7 +30,8 @@ export function Navigator ({ routes, initialPath = PATHS.today }) {
     dispatch({ ...createOpenAction(routes, target, state), ...options })
   }, [routes])
 
-  useEffect(() => () => Keyboard.dismiss(), [topEntryId])
+  // A layout effect's cleanup runs before the next page's autoFocus.
+  useLayoutEffect(() => () => Keyboard.dismiss(), [topEntryId])
 
   return (
     <View style={styles.stack}>

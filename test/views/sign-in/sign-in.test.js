@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { createMemoryServices, SIGN_IN_CODE } from '../../support/memory-services.js'
 import { buildClient, buildUser } from '../../support/record-builders.js'
 import { fillField, findHeading, flushUpdates, press, renderApp } from '../../support/render-app.js'
+import { createSignedInServices } from '../../support/test-store.js'
 
 async function requestCode (services = createMemoryServices(), email = 'tom@example.com') {
   await renderApp({ services })
@@ -109,6 +110,17 @@ test('a restore that loses signal can be skipped', async () => {
   await enterCode()
 
   await press('Start without waiting')
+
+  expect(await findHeading('Today')).toBeOnTheScreen()
+})
+
+test('a start-up that cannot read storage recovers on Try again', async () => {
+  const services = await createSignedInServices()
+  jest.spyOn(services.openDatabase('clinch-user-1'), 'getMany').mockRejectedValueOnce(new Error('Read failed'))
+  await renderApp({ services })
+  await findHeading('Records didn’t open')
+
+  await press('Try again')
 
   expect(await findHeading('Today')).toBeOnTheScreen()
 })

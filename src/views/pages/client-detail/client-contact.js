@@ -14,12 +14,18 @@ function getDialString (phone) {
   return phone.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/(?!^\+)\D/g, '')
 }
 
-export function ClientContact ({ client: { phone, email, notes } }) {
+function TextSection ({ label, text }) {
+  if (!text) return null
+  return <><SectionLabel label={label} /><Text selectable>{text}</Text></>
+}
+
+export function ClientContact ({ client: { location, phone, email, notes } }) {
   const openLink = useOpenLink()
   const dialString = getDialString(phone ?? '')
 
   return (
     <>
+      <TextSection label='Yard' text={location} />
       {Boolean(phone || email) && (
         <>
           <SectionLabel label='Contact' />
@@ -36,12 +42,7 @@ export function ClientContact ({ client: { phone, email, notes } }) {
           </View>
         </>
       )}
-      {Boolean(notes) && (
-        <>
-          <SectionLabel label='Notes' />
-          <Text selectable>{notes}</Text>
-        </>
-      )}
+      <TextSection label='Notes' text={notes} />
     </>
   )
 }

@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import { useSelector } from 'react-redux'
 import { useNavigate, useParams } from 'react-router-native'
@@ -7,10 +8,11 @@ import { selectClientHorses } from '#core/clients/selectors.js'
 import { describeHorse } from '#core/horses/horse-text.js'
 import { selectClientById } from '#core/records/selectors.js'
 import { Button } from '#views/components/button.js'
+import { HeaderButton } from '#views/components/header-button.js'
 import { Initials } from '#views/components/initials.js'
 import { LastVisitRow } from '#views/components/last-visit-row.js'
-import { PageList } from '#views/components/page-list.js'
 import { SectionLabel } from '#views/components/section-label.js'
+import { SectionedList } from '#views/components/sectioned-list.js'
 import { Text } from '#views/components/text.js'
 import { useNow } from '#views/hooks/use-now.js'
 import { useToday } from '#views/hooks/use-today.js'
@@ -19,11 +21,6 @@ import { MissingRecordPage } from '#views/pages/missing-record/missing-record-pa
 import { buildPath, PATHS } from '#views/paths.js'
 
 import { ClientContact } from './client-contact.js'
-
-function buildSection (label, horses) {
-  if (horses.length === 0) return []
-  return [{ id: label, label, horseCount: horses.length }, ...horses.map((horse) => ({ id: horse.id, horse }))]
-}
 
 export function ClientDetailPage () {
   const { clientId } = useParams()
@@ -35,25 +32,22 @@ export function ClientDetailPage () {
 
   if (!client) return <MissingRecordPage recordName='client' />
 
-  const items = [
-    ...buildSection('Horses', horses.filter((horse) => horse.archivedAt === null)),
-    ...buildSection('Archived', horses.filter((horse) => horse.archivedAt !== null))
+  const sections = [
+    { label: 'Horses', rows: horses.filter((horse) => horse.archivedAt === null) },
+    { label: 'Archived', rows: horses.filter((horse) => horse.archivedAt !== null) }
   ]
 
-  function renderItem ({ item: { horse, label, horseCount }, index }) {
-    if (!horse) return <SectionLabel label={label} detail={horseCount} isAboveRows />
-    return (
-      <LastVisitRow
-        title={horse.name}
-        subtitle={describeHorse(horse, now)}
-        horses={[horse]}
-        today={today}
-        leading={<Initials name={horse.name} />}
-        hasDivider={Boolean(items[index + 1]?.horse)}
-        onPress={() => navigate(buildPath(PATHS.horse, { horseId: horse.id }))}
-      />
-    )
-  }
+  const renderRow = ({ row: horse, hasDivider }) => (
+    <LastVisitRow
+      title={horse.name}
+      subtitle={describeHorse({ ...horse, shoeingType: null }, now)}
+      horses={[horse]}
+      today={today}
+      leading={<Initials name={horse.name} />}
+      hasDivider={hasDivider}
+      onPress={() => navigate(buildPath(PATHS.horse, { horseId: horse.id }))}
+    />
+  )
 
   const editPath = buildPath(PATHS.editClient, { clientId })
   const newHorsePath = buildPath(PATHS.newHorse, {}, { clientId })
@@ -61,16 +55,13 @@ export function ClientDetailPage () {
   return (
     <PageLayout
       title={client.name}
-      subtitle={client.location}
       isScrollable={false}
-      headerRight={<Button variant='secondary' label='Edit' onPress={() => navigate(editPath)} />}
+      headerRight={<HeaderButton icon={Pencil} label='Edit' onPress={() => navigate(editPath)} />}
       footer={<Button label='Add horse' icon={Plus} onPress={() => navigate(newHorsePath)} />}
     >
-      <PageList
-        data={items}
-        keyExtractor={(item) => item.id}
-        getItemType={(item) => item.horse ? 'horse' : 'label'}
-        renderItem={renderItem}
+      <SectionedList
+        sections={sections}
+        renderRow={renderRow}
         ListHeaderComponent={<ClientContact client={client} />}
         ListEmptyComponent={NoHorses}
       />

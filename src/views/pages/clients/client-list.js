@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useEffect, useMemo, useRef } from 'react'
+import { memo, useEffect, useRef } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
@@ -11,8 +11,7 @@ import { joinParts } from '#shared/visit-text.js'
 import { EmptyState } from '#views/components/empty-state.js'
 import { Initials } from '#views/components/initials.js'
 import { LastVisitRow } from '#views/components/last-visit-row.js'
-import { PageList } from '#views/components/page-list.js'
-import { SectionLabel } from '#views/components/section-label.js'
+import { SectionedList } from '#views/components/sectioned-list.js'
 import { useRefreshControl } from '#views/hooks/use-refresh-control.js'
 import { useToday } from '#views/hooks/use-today.js'
 import { buildPath, PATHS } from '#views/paths.js'
@@ -23,21 +22,20 @@ function describeHorses ({ horses, matchedHorses = [] }) {
   return horseCount === 0 ? 'No horses' : formatCount(horseCount, 'horse')
 }
 
-function buildClientItem (entry) {
+function buildClientRow (entry) {
   const { id, name, location } = entry.client
   const subtitle = joinParts([location, describeHorses(entry)])
-  return { type: 'client', id, name, subtitle, horses: entry.horses }
+  return { id, name, subtitle, horses: entry.horses, path: PATHS.client, params: { clientId: id } }
 }
 
-function buildHorseItem ({ horse, clientName, yardName }) {
-  return { type: 'horse', id: horse.id, name: horse.name, subtitle: joinParts([clientName, yardName]), horses: [horse] }
+function buildHorseRow ({ horse, clientName, yardName }) {
+  const { id, name } = horse
+  const subtitle = joinParts([clientName, yardName])
+  return { id, name, subtitle, horses: [horse], path: PATHS.horse, params: { horseId: id } }
 }
 
-function getItemPath ({ type, id }) {
-  return type === 'client' ? buildPath(PATHS.client, { clientId: id }) : buildPath(PATHS.horse, { horseId: id })
-}
-
-export function ClientList ({ query }) {
+// Memoised, so that a keystroke renders the search field first and the list when query catches up.
+export const ClientList = memo(function ClientList ({ query }) {
   const dispatch = useDispatch()
   const navigate = useNavigate()
   const today = useToday()
@@ -50,40 +48,26 @@ export function ClientList ({ query }) {
     listRef.current?.scrollToOffset({ offset: 0, animated: false })
   }, [query])
 
-  const items = useMemo(() => {
-    const clientItems = searchClients(query).map(buildClientItem)
-    const horseItems = searchSharedHorses(query).map(buildHorseItem)
-    if (horseItems.length === 0) return clientItems
-    return [...clientItems, { type: 'label', id: 'shared', horseCount: horseItems.length }, ...horseItems]
-  }, [query, searchClients, searchSharedHorses])
+  const sections = [
+    { rows: searchClients(query).map(buildClientRow) },
+    { label: 'Shared with you', rows: searchSharedHorses(query).map(buildHorseRow) }
+  ]
 
-  if (items.length === 0) {
+  if (sections.every(({ rows }) => rows.length === 0)) {
     return <EmptyState icon={SearchX} title='No matches' message='Try the start of a name, a horse or a yard.' />
   }
 
-  function renderItem ({ item, index }) {
-    if (item.type === 'label') return <SectionLabel label='Shared with you' detail={item.horseCount} isAboveRows />
-    return (
-      <LastVisitRow
-        title={item.name}
-        subtitle={item.subtitle}
-        horses={item.horses}
-        today={today}
-        leading={<Initials name={item.name} />}
-        hasDivider={items[index + 1]?.type === item.type}
-        onPress={() => navigate(getItemPath(item))}
-      />
-    )
-  }
-
-  return (
-    <PageList
-      ref={listRef}
-      data={items}
-      keyExtractor={(item) => item.id}
-      getItemType={(item) => item.type}
-      renderItem={renderItem}
-      refreshControl={refreshControl}
+  const renderRow = ({ row, hasDivider }) => (
+    <LastVisitRow
+      title={row.name}
+      subtitle={row.subtitle}
+      horses={row.horses}
+      today={today}
+      leading={<Initials name={row.name} />}
+      hasDivider={hasDivider}
+      onPress={() => navigate(buildPath(row.path, row.params))}
     />
   )
-}
+
+  return <SectionedList ref={listRef} sections={sections} renderRow={renderRow} refreshControl={refreshControl} />
+})

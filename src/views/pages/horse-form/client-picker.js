@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check'
 import Plus from 'lucide-react-native/icons/plus'
-import { useState } from 'react'
+import { useImperativeHandle, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -22,9 +22,12 @@ import { Text } from '#views/components/text.js'
 import { describeFailure } from '#views/hooks/use-command.js'
 
 // value is a client id or null. A name that is not on the list can be added without leaving the form.
-export function ClientPicker ({ value, onChange, error, hint }) {
+export function ClientPicker ({ ref, value, onChange, error, hint }) {
   const [isOpen, setIsOpen] = useState(false)
   const client = useSelector((state) => value && selectClientById(state, value))
+
+  // The form focuses its first invalid field, which may have scrolled out of view.
+  useImperativeHandle(ref, () => ({ focus: () => setIsOpen(true) }), [])
 
   function chooseClient (clientId) {
     setIsOpen(false)

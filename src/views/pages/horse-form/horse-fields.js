@@ -1,10 +1,8 @@
 import { Controller } from 'react-hook-form'
-import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectHorseSummaries } from '#core/records/selectors.js'
 import { selectTagSuggestions } from '#core/visits/selectors.js'
-import { SPACING } from '#styles/spacing.js'
 import { DateField } from '#views/components/date-field.js'
 import { Field } from '#views/components/field.js'
 import { FormTextField, NAME_INPUT_PROPS } from '#views/components/form-text-field.js'
@@ -27,8 +25,9 @@ export function HorseFields ({ horse, control, getNextFieldProps }) {
       <Controller
         control={control}
         name='clientId'
-        render={({ field: { value, onChange }, fieldState }) => (
+        render={({ field: { ref, value, onChange }, fieldState }) => (
           <ClientPicker
+            ref={ref}
             value={value}
             onChange={onChange}
             error={fieldState.error?.message}
@@ -37,23 +36,8 @@ export function HorseFields ({ horse, control, getNextFieldProps }) {
         )}
       />
       <FormTextField control={control} name='breed' label='Breed' {...NAME_INPUT_PROPS} {...getNextFieldProps('age')} />
-      <View style={styles.row}>
-        <FormTextField
-          control={control}
-          name='age'
-          label='Age'
-          suffix='years'
-          inputMode='numeric'
-          style={styles.cell}
-        />
-        <FormTextField
-          control={control}
-          name='colour'
-          label='Colour'
-          style={styles.cell}
-          {...getNextFieldProps('shoeingType')}
-        />
-      </View>
+      <FormTextField control={control} name='age' label='Age' suffix='years' inputMode='numeric' />
+      <FormTextField control={control} name='colour' label='Colour' {...getNextFieldProps('shoeingType')} />
       <FormTextField control={control} name='shoeingType' label='Shoeing type' placeholder='Full set, barefoot…' />
       <FormTextField
         control={control}
@@ -84,7 +68,7 @@ export function HorseFields ({ horse, control, getNextFieldProps }) {
         name='handlingNotes'
         label='Handling notes'
         placeholder='Leans on the left hind. Do it last.'
-        hint='Shown at the top of every visit. Never on a link or PDF.'
+        hint='Shown on every visit, never on a link or PDF.'
         multiline
       />
       <Controller
@@ -97,8 +81,3 @@ export function HorseFields ({ horse, control, getNextFieldProps }) {
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  cell: { flex: 1 }
-})

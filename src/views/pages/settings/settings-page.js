@@ -60,7 +60,7 @@ export function SettingsPage () {
       <DisplayPreferences />
 
       <SectionLabel label='Your data' isAboveRows style={styles.spaced} />
-      <LinkRow path={PATHS.exportAll} icon={Archive} title='Export everything' />
+      <LinkRow path={PATHS.exportAll} icon={Archive} title='Export all my records' />
       <LinkRow path={PATHS.deleteData} icon={Trash} title='Delete my data' color='error' hasDivider={false} />
       <SignOutButton style={styles.spaced} />
     </TabLayout>

@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera'
+import ChessKnight from 'lucide-react-native/icons/chess-knight'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import FileText from 'lucide-react-native/icons/file-text'
-import IdCard from 'lucide-react-native/icons/id-card'
 import Mic from 'lucide-react-native/icons/mic'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Stethoscope from 'lucide-react-native/icons/stethoscope'
@@ -26,7 +26,7 @@ import { buildPath, PATHS } from '#views/paths.js'
 // Keyed by media kind or collection.
 const KINDS = {
   clients: { label: 'Client', icon: User },
-  horses: { label: 'Horse', icon: IdCard },
+  horses: { label: 'Horse', icon: ChessKnight },
   visits: { label: 'Visit', icon: ClipboardList },
   conditions: { label: 'Condition', icon: Stethoscope },
   transcripts: { label: 'Transcript', icon: FileText },
@@ -49,9 +49,9 @@ function getRecordPath ({ collection, recordId, horseId, visitId }) {
 }
 
 function describeStatus ({ entry, progress, isWaitingForWifi }) {
-  if (progress !== null) return { detail: `${Math.round(progress * 100)}%` }
-  if (entry.refusal) return { detail: 'Failed', detailColor: 'error' }
-  return { detail: entry.mediaKind === 'video' && isWaitingForWifi ? 'Needs Wi-Fi' : 'Waiting' }
+  if (progress !== null) return `${Math.round(progress * 100)}%`
+  if (entry.refusal) return null
+  return entry.mediaKind === 'video' && isWaitingForWifi ? 'Needs Wi-Fi' : 'Waiting'
 }
 
 // entry is an item of selectQueueItems.
@@ -72,7 +72,7 @@ export function QueueRow ({ entry, hasDivider }) {
       subtitle={joinParts([entry.isDeleted ? `${label} deleted` : label, queuedTime])}
       hasDivider={hasDivider}
       onPress={entry.isDeleted ? undefined : () => navigate(getRecordPath(entry))}
-      {...describeStatus({ entry, progress, isWaitingForWifi })}
+      detail={describeStatus({ entry, progress, isWaitingForWifi })}
     >
       {entry.refusal && <Text variant='detail' color='error'>{REFUSAL_MESSAGES[entry.refusal]}</Text>}
       {progress !== null && <ProgressBar label='Sending' progress={progress} height={4} style={styles.progress} />}

@@ -12,18 +12,21 @@ import { Banner } from '#views/components/banner.js'
 import { Button } from '#views/components/button.js'
 import { EmptyState } from '#views/components/empty-state.js'
 import { OfflineBanner } from '#views/components/offline-banner.js'
-import { PageList } from '#views/components/page-list.js'
 import { RestoreProgress } from '#views/components/restore-progress.js'
-import { SectionLabel } from '#views/components/section-label.js'
+import { SectionedList } from '#views/components/sectioned-list.js'
 import { Text } from '#views/components/text.js'
 import { PageLayout } from '#views/layouts/page-layout.js'
 import { buildPath, PATHS } from '#views/paths.js'
 
 import { QueueRow } from './queue-row.js'
 
-function buildSection (label, entries) {
-  return entries.length === 0 ? [] : [{ id: label, label, entryCount: entries.length }, ...entries]
+// The PDF and media export covers visits only; clients and horses are in the full export.
+function getExportPath (entries) {
+  const hasVisits = entries.some((entry) => entry.visitId !== null)
+  return hasVisits ? buildPath(PATHS.exportVisits, {}, { scope: 'unsent' }) : PATHS.exportAll
 }
+
+const renderRow = ({ row, hasDivider }) => <QueueRow entry={row} hasDivider={hasDivider} />
 
 export function SyncPage () {
   const dispatch = useDispatch()
@@ -34,15 +37,10 @@ export function SyncPage () {
   const hasPullFailed = useSelector(selectHasPullFailed)
 
   const failedEntries = entries.filter((entry) => entry.refusal !== null)
-  const items = [
-    ...buildSection('Failed', failedEntries),
-    ...buildSection('To send', entries.filter((entry) => entry.refusal === null))
+  const sections = [
+    { label: 'Failed', rows: failedEntries },
+    { label: 'To send', rows: entries.filter((entry) => entry.refusal === null) }
   ]
-
-  function renderItem ({ item, index }) {
-    if (item.label) return <SectionLabel label={item.label} detail={item.entryCount} isAboveRows />
-    return <QueueRow entry={item} hasDivider={Boolean(items[index + 1]?.collection)} />
-  }
 
   const banner = isOnline && hasPullFailed && isRestored
     ? <Banner>Clinch can’t reach your backup just now, and will keep trying.</Banner>
@@ -55,7 +53,7 @@ export function SyncPage () {
           variant='secondary'
           label='Export unsent work'
           icon={Share}
-          onPress={() => navigate(buildPath(PATHS.exportVisits, {}, { scope: 'unsent' }))}
+          onPress={() => navigate(getExportPath(failedEntries))}
         />
       )}
       <Button
@@ -84,15 +82,7 @@ export function SyncPage () {
     <PageLayout title='Backup' isScrollable={false} banner={banner} footer={footer}>
       {entries.length === 0 && isRestored
         ? <EmptyState icon={CloudCheck} title='All backed up' message='Every record and photo has been sent.' />
-        : (
-          <PageList
-            data={items}
-            keyExtractor={(item) => item.id}
-            getItemType={(item) => item.label ? 'label' : 'entry'}
-            renderItem={renderItem}
-            ListHeaderComponent={header}
-          />
-          )}
+        : <SectionedList sections={sections} renderRow={renderRow} ListHeaderComponent={header} />}
     </PageLayout>
   )
 }

@@ -1,0 +1,25 @@
+import { PageList } from './page-list.js'
+import { SectionLabel } from './section-label.js'
+
+function flattenSection ({ label, rows }) {
+  const rowItems = rows.map((row, index) => ({ key: row.id, row, hasDivider: index < rows.length - 1 }))
+  return label && rows.length > 0 ? [{ key: label, label, rowCount: rows.length }, ...rowItems] : rowItems
+}
+
+// sections is [{ label?, rows }], and each row has an id. A section without rows is left out.
+// renderRow receives { row, hasDivider }.
+export function SectionedList ({ sections, renderRow, ...listProps }) {
+  function renderItem ({ item }) {
+    return item.row ? renderRow(item) : <SectionLabel label={item.label} detail={item.rowCount} isAboveRows />
+  }
+
+  return (
+    <PageList
+      data={sections.flatMap(flattenSection)}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.row ? 'row' : 'label'}
+      renderItem={renderItem}
+      {...listProps}
+    />
+  )
+}
