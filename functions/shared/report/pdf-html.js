@@ -12,7 +12,6 @@ const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; 
 const PDF_STYLES = `
 :root { font-size: 13px; --preview: 13.5rem }
 @page {
-  margin: 16mm 16mm 18mm;
   @bottom-left { content: 'Clinch'; font: 600 10px report-mono; color: ${LIGHT_COLORS.textMuted} }
   @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 10px report-mono;
     color: ${LIGHT_COLORS.textMuted} }

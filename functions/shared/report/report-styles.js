@@ -70,5 +70,6 @@ dd { flex: 1; min-width: 0 }
 .about p { margin-top: .5rem }
 .record, .notes, .media > li, .edits li, .about { break-inside: avoid; page-break-inside: avoid }
 h3, summary { break-after: avoid; page-break-after: avoid }
+@page { margin: 16mm 16mm 18mm }
 @media print { * { -webkit-print-color-adjust: exact; print-color-adjust: exact } }
 `

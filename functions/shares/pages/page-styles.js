@@ -41,9 +41,11 @@ audio::-webkit-media-controls-enclosure { border-radius: 0; background: var(--su
   background: var(--text) }
 li:target { outline: 2px solid var(--success); outline-offset: .25rem }
 .edits summary { padding: 1rem 0; margin: -1rem 0 -.5rem; cursor: pointer }
-.edits summary .label > :last-child { color: var(--text); text-decoration: underline }
-.edits summary .label > :last-child::before { content: 'Show ' }
-.edits[open] summary .label > :last-child::before { content: 'Hide ' }
+@media screen {
+  .edits .label > :last-child { color: var(--text); text-decoration: underline }
+  .edits .label > :last-child::before { content: 'Show ' }
+  .edits[open] .label > :last-child::before { content: 'Hide ' }
+}
 .pages { margin-top: 2.5rem }
 .pages .button { flex: 1; white-space: nowrap }
 .notice { max-width: 26rem; margin-top: 4rem }
@@ -70,8 +72,9 @@ form .button { margin-top: 1.5rem }
 }
 @media print {
   :root { font-size: 13px; --preview: 13.5rem; background: none; color-scheme: light }
-  body { padding: 0 }
+  body { max-width: none; padding: 0 }
   .check, .speeds, .tools, .pages .actions, audio { display: none }
+  video::-webkit-media-controls { display: none }
   .item.video { display: grid }
   video { height: calc(var(--preview) * .75) }
 }
