@@ -46,6 +46,9 @@ export default [
     files: ['src/core/**', 'functions/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', '@react-native*'] }] }
   },
-  { files: ['dev/preview/**', 'test/e2e/**', 'test/screenshots/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['dev/preview/**', 'test/e2e/**', 'test/screenshots/**', 'bench/preview.js'],
+    languageOptions: { globals: globals.browser }
+  },
   { files: ['test/**'], languageOptions: { globals: globals.jest } }
 ]
