@@ -1,6 +1,5 @@
 import Link from 'lucide-react-native/icons/link'
 import { useEffect } from 'react'
-import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
@@ -10,8 +9,7 @@ import { syncNow } from '#core/sync/commands.js'
 import { getShareStatus } from '#shared/share-status.js'
 import { EmptyState } from '#views/components/empty-state.js'
 import { OfflineBanner } from '#views/components/offline-banner.js'
-import { PageList } from '#views/components/page-list.js'
-import { SectionLabel } from '#views/components/section-label.js'
+import { SectionedList } from '#views/components/sectioned-list.js'
 import { useSendLink } from '#views/components/shares/use-send-link.js'
 import { SkeletonRows } from '#views/components/skeleton-rows.js'
 import { useCommand } from '#views/hooks/use-command.js'
@@ -26,14 +24,12 @@ import { ShareRow } from './share-row.js'
 
 const TITLE = 'Shared links'
 
-function buildRows (shares, now) {
+function buildSections (shares, now) {
   const isActive = (share) => getShareStatus(share, now) === 'active'
-  return [['Active', shares.filter(isActive)], ['Ended', shares.filter((share) => !isActive(share))]]
-    .filter(([, sectionShares]) => sectionShares.length > 0)
-    .flatMap(([label, sectionShares]) => [
-      { key: label, label, count: sectionShares.length },
-      ...sectionShares.map((share) => ({ key: share.id, share }))
-    ])
+  return [
+    { label: 'Active', rows: shares.filter(isActive) },
+    { label: 'Ended', rows: shares.filter((share) => !isActive(share)) }
+  ]
 }
 
 function useRevokeShare () {
@@ -87,9 +83,7 @@ export function SharesPage () {
     )
   }
 
-  const renderItem = ({ item }) => item.share
-    ? <ShareRow share={item.share} now={now} onSend={sendLink} onRevoke={confirmAndRevoke} />
-    : <SectionLabel label={item.label} detail={item.count} style={styles.label} />
+  const renderRow = ({ row }) => <ShareRow share={row} now={now} onSend={sendLink} onRevoke={confirmAndRevoke} />
 
   return (
     <PageLayout
@@ -97,17 +91,7 @@ export function SharesPage () {
       isScrollable={false}
       banner={<OfflineBanner>No signal. Links can’t be revoked until it’s back.</OfflineBanner>}
     >
-      <PageList
-        data={buildRows(shares, now)}
-        keyExtractor={({ key }) => key}
-        getItemType={({ share }) => share ? 'share' : 'label'}
-        renderItem={renderItem}
-        refreshControl={refreshControl}
-      />
+      <SectionedList sections={buildSections(shares, now)} renderRow={renderRow} refreshControl={refreshControl} />
     </PageLayout>
   )
 }
-
-const styles = StyleSheet.create({
-  label: { marginBottom: 0 }
-})
