@@ -2,7 +2,7 @@
 // the capture is listed in the captures slice and staged on disk.
 
 import { selectUserId } from '#core/auth/selectors.js'
-import { createRecord, readVisitDetails } from '#core/records/commands.js'
+import { createRecord, readDeletedMedia, readVisitDetails } from '#core/records/commands.js'
 import { getVisitStatus } from '#shared/visit-status.js'
 
 import { createCaptureFiles } from './capture-files.js'
@@ -37,7 +37,7 @@ export const storeCapture = (capture) => async (dispatch, getState, services) =>
   dispatch(captureSaveStarted(capture))
   let media
   try {
-    await captureFiles.stage(capture)
+    await captureFiles.stageCapture(capture)
     media = await dispatch(createRecord({ collection: 'media', fields: await captureFiles.writeVariants(capture) }))
   } catch (error) {
     dispatch(captureSaveFailed(capture))
@@ -45,7 +45,7 @@ export const storeCapture = (capture) => async (dispatch, getState, services) =>
   }
   dispatch(captureRemoved(capture))
   // The record is stored, so a failed clean-up is not a failed save; recoverCaptures repeats it at the next launch.
-  await Promise.allSettled([captureFiles.unstage(capture)])
+  await Promise.allSettled([captureFiles.unstageCapture(capture)])
   return media
 }
 
@@ -62,17 +62,22 @@ export const retryFailedCaptures = (visitId) => (dispatch, getState) => (
 )
 
 export const discardCapture = (capture) => async (dispatch, getState, services) => {
-  await getCaptureFiles(getState(), services).discard(capture)
+  await getCaptureFiles(getState(), services).removeFiles(capture)
   dispatch(captureRemoved(capture))
+}
+
+const hasMediaRecord = ({ id, visitId }) => async (dispatch) => {
+  const [details, deletedMedia] = await Promise.all([
+    dispatch(readVisitDetails([visitId])), dispatch(readDeletedMedia())
+  ])
+  return [...details[visitId].media, ...deletedMedia].some((media) => media.id === id)
 }
 
 // Finishes the captures that were staged when the app last stopped.
 export const recoverCaptures = () => async (dispatch, getState, services) => {
   const captureFiles = getCaptureFiles(getState(), services)
-  for (const capture of await captureFiles.listStaged()) {
-    const details = await dispatch(readVisitDetails([capture.visitId]))
-    const isRecorded = details[capture.visitId].media.some((media) => media.id === capture.id)
-    if (isRecorded) await captureFiles.unstage(capture)
+  for (const capture of await captureFiles.listStagedCaptures()) {
+    if (await dispatch(hasMediaRecord(capture))) await captureFiles.unstageCapture(capture)
     else if (!(capture.id in getState().captures)) await dispatch(tryStoreCapture(capture))
   }
 }

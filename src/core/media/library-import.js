@@ -68,7 +68,8 @@ export const importLibraryItems = ({ visit, items, signal, onProgress }) => asyn
         messages.push(`“${item.fileName}” ${describeFailure(error)}.`)
       })
     }
-    await files.remove(item.uri)
+    // The picker's copy is temporary, so a failure to remove it must not stop the import.
+    await Promise.allSettled([files.remove(item.uri)])
   }
   return messages
 }

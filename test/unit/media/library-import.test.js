@@ -15,9 +15,9 @@ const VIDEO = { fileName: 'walk.mp4', contentType: 'video/mp4', content: VIDEO_B
 
 afterEach(closeStores)
 
-async function importFiles (pickedFiles, { freeSpace, ...options } = {}) {
+async function importFiles (pickedFiles, { setUp, ...options } = {}) {
   const app = await startStore(await createMediaServices({ isOnline: false }))
-  if (freeSpace) app.services.files.freeSpace = freeSpace
+  setUp?.(app.services)
   const items = await Promise.all(pickedFiles.map(async ({ content, ...item }) => (
     { ...item, uri: await writeTemporaryFile(app.services, content) }
   )))
@@ -55,9 +55,25 @@ test.each([
 })
 
 test('refuses a file when the phone is full', async () => {
-  const { messages } = await importFiles([PHOTO], { freeSpace: 1000 })
+  const { messages } = await importFiles([PHOTO], { setUp: ({ files }) => { files.freeSpace = 1000 } })
 
   expect(messages).toEqual(['“sole.png” won’t fit: this phone is full.'])
+})
+
+test('refuses a video that this phone cannot decode', async () => {
+  const setUp = ({ images }) => jest.spyOn(images, 'createVideoThumbnail').mockRejectedValue(new Error('No decoder'))
+
+  const { messages } = await importFiles([VIDEO], { setUp })
+
+  expect(messages).toEqual(['“walk.mp4” is damaged and can’t be opened.'])
+})
+
+test('adds the next file when the picker’s copy of a refused file cannot be removed', async () => {
+  const setUp = ({ files }) => jest.spyOn(files, 'remove').mockRejectedValueOnce(new Error('Permission denied'))
+
+  const { mediaList } = await importFiles([{ ...PHOTO, content: '' }, PHOTO], { setUp })
+
+  expect(mediaList).toHaveLength(1)
 })
 
 test('stops after the current file when cancelled', async () => {
