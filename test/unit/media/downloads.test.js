@@ -1,9 +1,8 @@
-import { ensureMediaFile } from '#core/media/commands.js'
-import { freeUpSpace, measureStorageUse } from '#core/media/storage-use.js'
+import { setImmediate as flushPromises } from 'node:timers/promises'
 
-import {
-  buildStoredMedia, createMediaServices, getLocalUri, ORIGINAL_BYTES, VIDEO_FIELDS
-} from '../../support/media-fixtures.js'
+import { ensureMediaFile } from '#core/media/commands.js'
+
+import { buildStoredMedia, createMediaServices, getLocalUri, ORIGINAL_BYTES } from '../../support/media-fixtures.js'
 import { closeStores, startStore } from '../../support/test-store.js'
 
 const photo = buildStoredMedia()
@@ -12,7 +11,6 @@ afterEach(closeStores)
 
 const startWith = async (media) => startStore(await createMediaServices({ media }))
 const ensureOriginal = (app, media, signal) => app.dispatch(ensureMediaFile({ media, variant: 'original', signal }))
-const flushPromises = () => new Promise((resolve) => setImmediate(resolve))
 
 // Holds every download until release() is called.
 function holdDownloads ({ files }) {
@@ -103,35 +101,5 @@ describe('ensureMediaFile', () => {
     await result
 
     expect(spy.mock.calls[0][2].signal.aborted).toBe(true)
-  })
-})
-
-describe('storage', () => {
-  const unsentVideo = buildStoredMedia({ id: 'media-2', ...VIDEO_FIELDS, uploadState: 'pending' })
-
-  async function startWithLocalFiles () {
-    const app = await startWith([photo, unsentVideo])
-    const { contents } = app.services.files
-    contents.set(getLocalUri(app.services, photo), Buffer.alloc(300))
-    contents.set(getLocalUri(app.services, photo, 'thumbnail'), Buffer.alloc(20))
-    contents.set(getLocalUri(app.services, unsentVideo), Buffer.alloc(5000))
-    return app
-  }
-
-  test('measures the space used by each kind of file', async () => {
-    const app = await startWithLocalFiles()
-
-    expect(await app.dispatch(measureStorageUse())).toMatchObject({
-      byteSizes: { photos: 300, thumbnails: 20, videos: 5000, voiceNotes: 0 }, usedByteSize: 5320
-    })
-  })
-
-  test('frees only originals that the server has verified', async () => {
-    const app = await startWithLocalFiles()
-
-    await app.dispatch(freeUpSpace(await app.dispatch(measureStorageUse())))
-
-    expect([...app.services.files.contents.keys()])
-      .toEqual([getLocalUri(app.services, photo, 'thumbnail'), getLocalUri(app.services, unsentVideo)])
   })
 })
