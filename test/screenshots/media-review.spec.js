@@ -1,10 +1,31 @@
+import { getMediaGroupKey } from '#core/storage/group-keys.js'
+
 import { SAMPLE_VIDEOS, SAMPLE_VOICE_NOTE } from '../../dev/sample-media/sample-media.js'
 import { restartApp, setControls } from '../e2e/support/device.js'
 import { expect, test } from '../e2e/support/fixtures.js'
 import { addHorseWithTwoVideos, addOpenVisit, dragAcross, findSamplePhoto, getButton } from '../e2e/support/media.js'
+import { addTeamWithSharedHorse } from '../e2e/support/teams.js'
 import { captureScreen } from './support/capture-screen.js'
 
 const chooseOption = (page, name) => page.getByRole('radio', { name, exact: true }).click()
+
+// Every later download reports this progress and never finishes.
+function holdDownloadsAt (page, fraction) {
+  return page.evaluate((heldFraction) => {
+    window.preview.services.files.download = (url, uri, { onProgress }) => new Promise(() => onProgress(heldFraction))
+  }, fraction)
+}
+
+// From the next launch, a read of the key from the phone's database never finishes.
+function holdDatabaseRead (page, key) {
+  return page.addInitScript((heldKey) => {
+    const { prototype } = window.IDBObjectStore
+    const { get } = prototype
+    prototype.get = function (query) {
+      return query === heldKey ? new Promise(() => {}) : get.call(this, query)
+    }
+  }, key)
+}
 
 test('viewer', async ({ account, openDevice }) => {
   const { visit, visitPath } = addOpenVisit(account, { name: 'Ballyvaughan Midnight Serenade of the Western Isles' })
@@ -35,6 +56,29 @@ test('viewer', async ({ account, openDevice }) => {
   await getButton(page, 'Next').click()
   await expect(page.getByText('The original needs signal')).toBeVisible()
   await captureScreen(page, 'viewer-offline')
+})
+
+test('viewer of a teammate’s media', async ({ account, openDevice }) => {
+  const { apprentice, horse } = addTeamWithSharedHorse(account)
+  const visit = apprentice.addVisit(horse)
+  const photo = apprentice.addMedia(visit, findSamplePhoto('lateral'), { hoofPosition: 'LF' })
+  apprentice.addMedia(visit, SAMPLE_VIDEOS[1], { capturedAt: visit.startedAt })
+  await apprentice.save()
+  const path = `/horses/${horse.id}/visits/${visit.id}/media/${photo.id}`
+  const page = await openDevice(account, { path })
+
+  await expect(page.getByRole('img', { name: /^Photo/ }).locator('img')).toHaveCount(2)
+  await captureScreen(page, 'viewer-read-only')
+
+  await holdDownloadsAt(page, 0.4)
+  await getButton(page, 'Next').click()
+  await expect(page.getByText('Downloading · 40%')).toBeVisible()
+  await captureScreen(page, 'viewer-downloading')
+
+  await holdDatabaseRead(page, getMediaGroupKey(visit.id))
+  await restartApp(page, path)
+  await expect(page.getByRole('heading', { name: horse.name })).toBeVisible()
+  await captureScreen(page, 'viewer-loading')
 })
 
 test('annotate', async ({ account, openDevice }) => {

@@ -12,7 +12,10 @@ import { downloadMediaFile } from './downloads.js'
 // Resolves to the uri of the file on this phone, downloading it first if it is missing.
 export const ensureMediaFile = ({ media, variant, signal, onProgress }) => async (dispatch, getState, services) => {
   const uri = services.files.getUri(getMediaPath(selectUserId(getState()), media, variant))
-  if (!await services.files.exists(uri)) await downloadMediaFile(services, { media, variant, uri, signal, onProgress })
+  if (await services.files.exists(uri)) return uri
+  // On a weak signal, the first byte can take a minute.
+  onProgress?.(0)
+  await downloadMediaFile(services, { media, variant, uri, signal, onProgress })
   return uri
 }
 

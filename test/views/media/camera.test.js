@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
 import { DAY_MS } from '#shared/limits.js'
 
@@ -66,6 +67,26 @@ test('zooms in by a tap', async () => {
   await press('Zoom 1×')
 
   expect(getCameraProps().zoom).toBe(2)
+})
+
+test.each([
+  ['zooms in by a pinch', 2.5, 2.5],
+  ['stops a pinch at the camera’s highest zoom', 10, 4],
+  ['stops a pinch at 1×', 0.5, 1]
+])('%s', async (_, scale, expectedZoom) => {
+  await openCamera()
+
+  await flushUpdates(() => fireGestureHandler(getByGestureTestId('zoom'), [{ scale: 1 }, { scale: 1 }, { scale }]))
+
+  expect(getCameraProps().zoom).toBe(expectedZoom)
+})
+
+test('focuses where the picture is tapped', async () => {
+  const { focusCamera } = await openCamera()
+
+  await flushUpdates(() => fireGestureHandler(getByGestureTestId('focus'), [{ x: 120, y: 80 }]))
+
+  expect(focusCamera).toHaveBeenCalledWith({ x: 120, y: 80 })
 })
 
 test('records video without sound by default', async () => {

@@ -13,7 +13,7 @@ export const VISIT_PATH = '/horses/horse-1/visits/visit-1'
 const CAPABILITIES = { hasTorch: true, hasSlowMotion: true, maxZoom: 4, frameRate: 60 }
 
 // Its props can be read from the view with testID 'camera'.
-function createCameraView (services) {
+function createCameraView (services, focusCamera) {
   return function CameraView ({ ref, ...props }) {
     const recordingRef = useRef(null)
 
@@ -32,7 +32,8 @@ function createCameraView (services) {
     useImperativeHandle(ref, () => ({
       takePhoto: async () => ({ uri: await writeTemporaryFile(services, '3024x4032') }),
       startRecording: async (options) => { recordingRef.current = options },
-      stopRecording
+      stopRecording,
+      focus: focusCamera
     }))
 
     return <View testID='camera' {...props} />
@@ -71,8 +72,9 @@ function createAudioRecorder (services) {
 export async function renderMediaApp ({ path = VISIT_PATH, denied = [], setUp, ...options } = {}) {
   const services = await createMediaServices(options)
   const seekTimesByUri = new Map()
+  const focusCamera = jest.fn()
   Object.assign(services, {
-    CameraView: createCameraView(services),
+    CameraView: createCameraView(services, focusCamera),
     VideoView: createVideoView(seekTimesByUri),
     audioRecorder: createAudioRecorder(services),
     permissions: { request: async (name) => denied.includes(name) ? 'denied' : 'granted', openSettings: jest.fn() },
@@ -82,6 +84,7 @@ export async function renderMediaApp ({ path = VISIT_PATH, denied = [], setUp, .
   const app = await renderApp({ path, services })
   return {
     ...app,
+    focusCamera,
     listMedia: () => app.select(selectVisitMedia, 'visit-1'),
     listSeekTimes: () => [...seekTimesByUri.values()]
   }

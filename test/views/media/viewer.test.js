@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+import { getAnimatedStyle } from 'react-native-reanimated'
 
 import { selectPreferences } from '#core/preferences/selectors.js'
 
@@ -29,6 +31,25 @@ describe('viewer', () => {
     await flushUpdates(() => app.services.network.set({ isOnline: true }))
 
     expect(hasOriginal(app, photo)).toBe(true)
+  })
+
+  test('says that it is downloading before the first byte arrives', async () => {
+    const holdDownloads = ({ mediaStore }) => jest.spyOn(mediaStore, 'getUrl').mockReturnValue(new Promise(() => {}))
+
+    await openViewer([video], { setUp: holdDownloads })
+
+    expect(screen.getByText('Downloading · 0%')).toBeOnTheScreen()
+  })
+
+  test('zooms into a photo by a pinch', async () => {
+    await openViewer([photo])
+    const picture = screen.getByTestId('zoomable-picture')
+    await flushUpdates(() => fireEvent(picture, 'layout', { nativeEvent: { layout: { width: 400, height: 300 } } }))
+    const events = [1, 1, 2].map((scale) => ({ scale, focalX: 200, focalY: 150 }))
+
+    await flushUpdates(() => fireGestureHandler(getByGestureTestId('pinch-media-1'), events))
+
+    await waitFor(() => expect(getAnimatedStyle(picture).transform).toContainEqual({ scale: 2 }))
   })
 
   test('says when the original is still on another phone', async () => {

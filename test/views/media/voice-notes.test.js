@@ -25,13 +25,20 @@ describe('recorder', () => {
     expect(await screen.findByRole('button', { name: 'Voice note · 0:42' })).toHaveTextContent(/Transcription pending/)
   })
 
-  test('pauses and resumes', async () => {
+  test('pauses', async () => {
     const { services } = await recordUntil(1000)
 
     await press('Pause')
-    await press('Resume')
 
     expect(services.audioRecorder.pause).toHaveBeenCalledTimes(1)
+  })
+
+  test('resumes after a pause', async () => {
+    const { services } = await recordUntil(1000)
+    await press('Pause')
+
+    await press('Resume')
+
     expect(services.audioRecorder.resume).toHaveBeenCalledTimes(1)
   })
 

@@ -9,12 +9,15 @@ const VIEW_OPTIONS = Object.entries(HOOF_VIEW_LABELS).map(([value, label]) => ({
 
 // labels is { hoofPosition, hoofView }; onChange receives the one that changed. Tapping a chosen label clears it.
 export function HoofLabelPicker ({ labels, onChange }) {
-  const toggle = (field) => (value) => onChange({ [field]: value === labels[field] ? null : value })
+  const bindField = (field) => ({
+    value: labels[field],
+    onChange: (value) => onChange({ [field]: value === labels[field] ? null : value })
+  })
 
   return (
     <View style={styles.picker}>
-      <Segmented label='Hoof' options={HOOF_OPTIONS} value={labels.hoofPosition} onChange={toggle('hoofPosition')} />
-      <Segmented label='View' options={VIEW_OPTIONS} value={labels.hoofView} onChange={toggle('hoofView')} />
+      <Segmented label='Hoof' options={HOOF_OPTIONS} {...bindField('hoofPosition')} />
+      <Segmented label='View' options={VIEW_OPTIONS} {...bindField('hoofView')} />
     </View>
   )
 }

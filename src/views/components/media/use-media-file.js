@@ -21,10 +21,10 @@ export function useMediaFile (media, variant) {
 
   const loadFile = useEffectEvent((signal) => {
     if (!media || file.status === 'ready') return
-    const report = (changes) => signal.aborted || setResult({ ...LOADING_FILE, fileId, ...changes })
+    const reportFile = (changes) => signal.aborted || setResult({ ...LOADING_FILE, fileId, ...changes })
     setResult(null)
-    dispatch(ensureMediaFile({ media, variant, signal, onProgress: (progress) => report({ progress }) }))
-      .then((uri) => report({ status: 'ready', uri }), () => report({ status: 'failed' }))
+    dispatch(ensureMediaFile({ media, variant, signal, onProgress: (progress) => reportFile({ progress }) }))
+      .then((uri) => reportFile({ status: 'ready', uri }), () => reportFile({ status: 'failed' }))
   })
 
   useEffect(() => {

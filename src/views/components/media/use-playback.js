@@ -6,16 +6,14 @@ import { createRef, useEffect, useEffectEvent, useState } from 'react'
 import {
   buildTimeline, getClipTime, getDriftCorrection, getLastFrameTime, hasClipEnded, stepFrames
 } from '#core/media/playback.js'
-import { useIsTopPage } from '#views/hooks/use-is-top-page.js'
 
-import { useIsForeground } from './use-is-foreground.js'
+import { useIsPageVisible } from './use-is-page-visible.js'
 
 const POLL_INTERVAL_MS = 100
 
 // The number of clips must not change while the hook is mounted.
 export function usePlayback (clips) {
-  const isTopPage = useIsTopPage()
-  const isVisible = useIsForeground() && isTopPage
+  const isVisible = useIsPageVisible()
   const [playerRefs] = useState(() => clips.map(() => createRef()))
   const [loadedIndexes, setLoadedIndexes] = useState([])
   const [positionMs, setPositionMs] = useState(0)

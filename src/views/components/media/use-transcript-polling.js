@@ -6,23 +6,21 @@ import { selectTranscript } from '#core/records/selectors.js'
 import { pullTranscripts } from '#core/sync/commands.js'
 import { selectIsOnline } from '#core/sync/selectors.js'
 import { SECOND_MS } from '#shared/limits.js'
-import { useIsTopPage } from '#views/hooks/use-is-top-page.js'
 
-import { useIsForeground } from './use-is-foreground.js'
+import { useIsPageVisible } from './use-is-page-visible.js'
 
 const POLL_INTERVAL_MS = 3 * SECOND_MS
 
 // Pulls transcripts while one of the uploaded voice notes in mediaList is pending and on screen.
 export function useTranscriptPolling (mediaList) {
   const dispatch = useDispatch()
-  const isTopPage = useIsTopPage()
-  const isForeground = useIsForeground()
+  const isVisible = useIsPageVisible()
   const isOnline = useSelector(selectIsOnline)
   const hasPendingTranscript = useSelector((state) => mediaList.some((media) => (
     media.kind === 'audio' && media.uploadState === 'done' &&
     getTranscriptStatus(selectTranscript(state, media.horseId, media.id)) === 'pending'
   )))
-  const shouldPoll = hasPendingTranscript && isTopPage && isForeground && isOnline
+  const shouldPoll = hasPendingTranscript && isVisible && isOnline
 
   useEffect(() => {
     if (!shouldPoll) return

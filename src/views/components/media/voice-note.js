@@ -42,7 +42,7 @@ export function VoiceNote ({ visit, media, isPlaying, onPlayingChange, onOpen })
     onPlayingChange(!isPlaying)
   }
 
-  function stop () {
+  function stopPlaying () {
     setIsStarted(false)
     onPlayingChange(false)
   }
@@ -63,7 +63,7 @@ export function VoiceNote ({ visit, media, isPlaying, onPlayingChange, onOpen })
           {statusText && <Text variant='mono' color='textSecondary'>{statusText}</Text>}
         </Touchable>
       </View>
-      {isStarted && <AudioPlayer media={media} isPlaying={isPlaying} onStop={stop} />}
+      {isStarted && <AudioPlayer media={media} isPlaying={isPlaying} onStop={stopPlaying} />}
       <Transcript media={media} transcript={transcript} style={styles.transcript} />
     </View>
   )

@@ -15,6 +15,7 @@ import { Button } from '#views/components/button.js'
 import { CaptureBlockerBanner } from '#views/components/media/capture-blocker-banner.js'
 import { DownloadOverlay } from '#views/components/media/download-status.js'
 import { MediaPicture } from '#views/components/media/media-image.js'
+import { MediaSkeletonPage } from '#views/components/media/media-skeleton-page.js'
 import { PictureLabel } from '#views/components/media/picture-label.js'
 import { VisitRoute } from '#views/components/visits/visit-route.js'
 import { useCaptureAccess } from '#views/components/media/use-capture-access.js'
@@ -51,7 +52,7 @@ function PhotoLoader ({ visit }) {
   const isOwnVisit = useIsOwnRecord(visit)
 
   if (photo && isOwnVisit) return <AnnotationEditor visit={visit} photo={photo} />
-  return isLoaded ? <MissingRecordPage recordName='photo' /> : <MediaLayout title={TITLE} />
+  return isLoaded ? <MissingRecordPage recordName='photo' /> : <MediaSkeletonPage title={TITLE} />
 }
 
 function buildAnnotationFields (photo, shapes) {

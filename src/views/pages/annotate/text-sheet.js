@@ -8,8 +8,8 @@ import { TextField } from '#views/components/text-field.js'
 export function TextSheet ({ onSubmit, onClose }) {
   const [text, setText] = useState('')
   const trimmedText = text.trim()
-  const submit = () => trimmedText && onSubmit(trimmedText)
-  const footer = <Button label='Add to photo' isDisabled={!trimmedText} onPress={submit} />
+  const submitText = () => trimmedText && onSubmit(trimmedText)
+  const footer = <Button label='Add to photo' isDisabled={!trimmedText} onPress={submitText} />
 
   return (
     <Sheet isOpen title='Add text' footer={footer} onClose={onClose}>
@@ -23,7 +23,7 @@ export function TextSheet ({ onSubmit, onClose }) {
         returnKeyType='done'
         value={text}
         onChangeText={setText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitText}
       />
     </Sheet>
   )

@@ -17,8 +17,7 @@ import { FailedCapturesBanner } from '#views/components/media/failed-captures-ba
 import { HoofLabelPicker } from '#views/components/media/hoof-label-picker.js'
 import { VisitRoute } from '#views/components/visits/visit-route.js'
 import { useCaptureAccess } from '#views/components/media/use-capture-access.js'
-import { useIsForeground } from '#views/components/media/use-is-foreground.js'
-import { useIsTopPage } from '#views/hooks/use-is-top-page.js'
+import { useIsPageVisible } from '#views/components/media/use-is-page-visible.js'
 import { MediaLayout } from '#views/layouts/media-layout.js'
 
 import { OverlayButton, PhotoOverlay, usePhotoOverlay } from './photo-overlay.js'
@@ -40,8 +39,7 @@ export function CameraPage () {
 
 function VisitCamera ({ visit, horse }) {
   const [searchParams, setSearchParams] = useSearchParams()
-  const isTopPage = useIsTopPage()
-  const isVisible = useIsForeground() && isTopPage
+  const isVisible = useIsPageVisible()
   const cameraRef = useRef(null)
   const { blocker, checkAccess } = useCaptureAccess()
   const [isAllowed, setIsAllowed] = useState(false)

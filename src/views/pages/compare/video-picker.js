@@ -17,7 +17,7 @@ const SLOW_MOTION_FRAME_RATE = 100
 
 // videos are items of listHorseVideos. Ticking a third video unticks the one that was ticked first.
 export function VideoPicker ({ horse, videos, selectedIds, onChange, onConfirm }) {
-  const toggle = ({ media: { id } }) => onChange(
+  const toggleVideo = ({ media: { id } }) => onChange(
     selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id].slice(-2)
   )
   const footer = <Button label='Compare' isDisabled={selectedIds.length < 2} onPress={onConfirm} />
@@ -30,7 +30,7 @@ export function VideoPicker ({ horse, videos, selectedIds, onChange, onConfirm }
         keyExtractor={({ media }) => media.id}
         ListHeaderComponent={<SectionLabel label='Choose two videos' detail={`${selectedIds.length} of 2`} />}
         renderItem={({ item }) => (
-          <VideoRow video={item} isChecked={selectedIds.includes(item.media.id)} onChange={() => toggle(item)} />
+          <VideoRow video={item} isChecked={selectedIds.includes(item.media.id)} onChange={() => toggleVideo(item)} />
         )}
       />
     </MediaLayout>

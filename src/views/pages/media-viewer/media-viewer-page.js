@@ -14,6 +14,7 @@ import { describeHoofView, describeMedia, MEDIA_KIND_LABELS } from '#shared/medi
 import { SPACING } from '#styles/spacing.js'
 import { IconButton } from '#views/components/icon-button.js'
 import { MediaPicture } from '#views/components/media/media-image.js'
+import { MediaSkeletonPage } from '#views/components/media/media-skeleton-page.js'
 import { VisitRoute } from '#views/components/visits/visit-route.js'
 import { useVisitMedia } from '#views/components/media/use-visit-media.js'
 import { Text } from '#views/components/text.js'
@@ -43,7 +44,8 @@ function MediaViewer ({ visit, horse }) {
 
   const index = mediaList.findIndex((media) => media.id === currentId)
   const current = mediaList[index]
-  if (!current) return isLoaded ? <MissingRecordPage recordName='photo or recording' /> : <MediaLayout title='Media' />
+  if (!current && !isLoaded) return <MediaSkeletonPage title={horse.name} />
+  if (!current) return <MissingRecordPage recordName='photo or recording' />
 
   function showIndex (nextIndex) {
     setIsZoomed(false)

@@ -28,6 +28,7 @@ export function ZoomablePhoto ({ media, isCurrent, isZoomed, onZoomChange }) {
   }, [isCurrent, zoom])
 
   const pinch = Gesture.Pinch()
+    .withTestId(`pinch-${media.id}`)
     .enabled(isEnabled)
     .onChange(({ scaleChange, focalX, focalY }) => {
       zoom.set(zoomAround(zoom.get(), { x: focalX, y: focalY }, scaleChange, layout))
@@ -59,7 +60,7 @@ export function ZoomablePhoto ({ media, isCurrent, isZoomed, onZoomChange }) {
     <View style={styles.fill}>
       <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
         <View collapsable={false} onLayout={handleLayout} style={styles.fill}>
-          <Animated.View style={[styles.picture, zoomStyle]}>
+          <Animated.View testID='zoomable-picture' style={[styles.picture, zoomStyle]}>
             <MediaPicture media={media} uri={file.uri} isZoomable />
           </Animated.View>
         </View>

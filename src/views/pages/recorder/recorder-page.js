@@ -82,7 +82,7 @@ function Recording ({ visit, horse, onError }) {
     if (media && SAVED_MESSAGES[reason]) showToast({ message: SAVED_MESSAGES[reason] })
   }
 
-  const { status, durationMs, levels, togglePause, save, discard } = useRecorder({
+  const { status, durationMs, levels, togglePause, saveRecording, discardRecording } = useRecorder({
     visit, onFinished: handleFinished, onError
   })
   const isRecording = status === 'recording'
@@ -92,7 +92,7 @@ function Recording ({ visit, horse, onError }) {
     title: 'Discard this voice note?',
     message: 'It hasn’t been saved.',
     cancelLabel: 'Keep it',
-    onDiscard: discard
+    onDiscard: discardRecording
   })
 
   const footer = (
@@ -118,7 +118,7 @@ function Recording ({ visit, horse, onError }) {
           label='Save'
           isDisabled={status === 'starting'}
           isBusy={status === 'saving'}
-          onPress={save}
+          onPress={saveRecording}
           style={styles.fill}
         />
       </View>

@@ -1,5 +1,5 @@
-// One recording, started on mount. Only discard() loses it: the time limit, a call, leaving the app and the page
-// being removed all save what was recorded.
+// One recording, started on mount. Only discardRecording() loses it: the time limit, a call, leaving the app and the
+// page being removed all save what was recorded.
 
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useDispatch } from 'react-redux'
@@ -25,7 +25,7 @@ export function useRecorder ({ visit, onFinished, onError }) {
   const [status, setStatus] = useState('starting')
   const [progress, setProgress] = useState(INITIAL_PROGRESS)
 
-  async function stop () {
+  async function stopRecording () {
     const capturedAt = startedAtRef.current
     if (capturedAt === null) return null
     startedAtRef.current = null
@@ -34,22 +34,22 @@ export function useRecorder ({ visit, onFinished, onError }) {
   }
 
   async function stopAndSave (reason) {
-    const recording = await stop()
+    const recording = await stopRecording()
     if (recording === null) return
     const { uri, durationMs, capturedAt } = recording
     const media = await dispatch(saveCapture({ visit, uri, fields: { ...AUDIO_FIELDS, durationMs, capturedAt } }))
     onFinished({ reason, media })
   }
 
-  const save = (reason) => stopAndSave(reason).catch(onError)
-  const saveInterrupted = useEffectEvent(() => save('interruption'))
+  const saveRecording = (reason) => stopAndSave(reason).catch(onError)
+  const saveInterrupted = useEffectEvent(() => saveRecording('interruption'))
 
   const handleProgress = useEffectEvent(({ durationMs, level }) => {
     setProgress(({ levels }) => ({ durationMs, levels: [...levels.slice(1), level] }))
-    if (durationMs >= MAX_AUDIO_DURATION_MS) save('limit')
+    if (durationMs >= MAX_AUDIO_DURATION_MS) saveRecording('limit')
   })
 
-  const start = useEffectEvent(async () => {
+  const startRecording = useEffectEvent(async () => {
     try {
       await audioRecorder.start({ onProgress: handleProgress, onInterrupted: saveInterrupted })
       startedAtRef.current = clock.now()
@@ -59,14 +59,16 @@ export function useRecorder ({ visit, onFinished, onError }) {
     }
   })
 
-  const discard = () => stop().then((recording) => recording && files.remove(recording.uri)).catch(onError)
-  const release = useEffectEvent((startPromise) => (
-    startedAtRef.current === null ? startPromise.then(discard) : save('interruption')
+  const discardRecording = () => (
+    stopRecording().then((recording) => recording && files.remove(recording.uri)).catch(onError)
+  )
+  const releaseRecorder = useEffectEvent((startPromise) => (
+    startedAtRef.current === null ? startPromise.then(discardRecording) : saveRecording('interruption')
   ))
 
   useEffect(() => {
-    const startPromise = start()
-    return () => { release(startPromise) }
+    const startPromise = startRecording()
+    return () => { releaseRecorder(startPromise) }
   }, [])
 
   useEffect(() => {
@@ -80,9 +82,9 @@ export function useRecorder ({ visit, onFinished, onError }) {
       setStatus(isPausing ? 'paused' : 'recording')
     } catch {
       // A recorder that cannot pause or resume has lost the microphone.
-      await save('interruption')
+      await saveRecording('interruption')
     }
   }
 
-  return { status, ...progress, togglePause, discard, save: () => save('manual') }
+  return { status, ...progress, togglePause, discardRecording, saveRecording: () => saveRecording('manual') }
 }
