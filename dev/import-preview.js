@@ -22,11 +22,18 @@ function describeDateQuestion ({ rowNumber, text, dayFirst, monthFirst }) {
   return { rowNumber, message: `The date “${text}” could be ${readings}. The app asks which before importing.` }
 }
 
+function addOwnerQuestion (error, ownerQuestion) {
+  if (error.rowNumber !== ownerQuestion?.rowNumber) return error
+  const question = `The app asks whether ${ownerQuestion.horseName} belongs to ${ownerQuestion.clientName}, above.`
+  return { ...error, message: `${error.message} ${question}` }
+}
+
 async function printPreview (fileArgument) {
   if (!fileArgument) throw new ImportError('Usage: npm run --silent import:preview -- FILE')
   const filePath = path.resolve(process.env.INIT_CWD ?? '.', fileArgument)
   checkByteSize((await stat(filePath)).size)
-  const { clients, errors, dateQuestion } = parseSource(readSource(await readFile(filePath)))
+  const { clients, errors: rowErrors, dateQuestion, ownerQuestion } = parseSource(readSource(await readFile(filePath)))
+  const errors = rowErrors.map((error) => addOwnerQuestion(error, ownerQuestion))
   if (dateQuestion) errors.push(describeDateQuestion(dateQuestion))
   console.log(JSON.stringify({ clients: clients.map(describeClient), errors }, null, 2))
 }

@@ -5,7 +5,7 @@ import { captureScreen } from './support/capture-screen.js'
 
 const CLIENT_LIST = `Owner,Mobile,Yard,Horse,Age,Last shod,Price
 Maya Okafor,07700 900201,Long Meadow,Comet,7,03/04/2026,85
-Maya Okafor,07700 900201,Long Meadow,Bracken,12,,85
+,,,Bracken,12,,85
 Tom Ashby,07700 900103,Mill Lane,Clover,5,,40
 Hannah Pryce,07700 900101,Oak Farm,Biscuit,14,,60
 The Right Honourable Lady Arabella Featherstonehaugh-Cholmondeley of Much Wenlock,,,,,,

@@ -31,7 +31,8 @@ const HORSE_COLUMNS = {
   'Last shod': ({ horse, summary }) => summary?.lastCycleDate ?? horse.lastShodOn,
   'Handling notes': ({ horse }) => horse.handlingNotes,
   'Date archived': ({ horse }) => horse.archivedAt === null ? null : getCalendarDate(horse.archivedAt, 0),
-  ...CLIENT_COLUMNS
+  ...CLIENT_COLUMNS,
+  'Horse ID': ({ horse }) => horse.id
 }
 
 const HOOF_COLUMNS = Object.fromEntries(HOOF_POSITIONS.flatMap((position) => [

@@ -17,6 +17,7 @@ export const COLUMN_MEANING_LABELS = {
   notes: 'Client notes',
   horseName: 'Horse',
   horseNames: 'List of horses',
+  horseReference: 'Horse reference',
   breed: 'Breed',
   age: 'Age',
   colour: 'Colour',
@@ -31,6 +32,7 @@ export const COLUMN_MEANING_LABELS = {
 const CLIENT = '(?:client|owner|customer|contact)s?'
 const HORSE = '(?:horse|pony|animal|equine)'
 const NUMBER = '(?: (?:number|no|nr))?'
+const PHONE_KIND = '(?:home|business|work|primary|other|main|company main|car)'
 const ADDRESS_PART = '(?:address(?: line)?|street|town|city|county|state|region|post ?code|postal code|zip(?: code)?)'
 
 // Matched in order against the heading's lower-case words, without digits, units in brackets or an owner's prefix.
@@ -43,13 +45,14 @@ const HEADING_PATTERNS = Object.entries({
   company: 'company(?: name)?|business name|organi[sz]ation(?: name)?',
   clientReference: 'client (?:id|ref|reference)',
   mobile: `(?:mobile|mob|cell)(?: ?phone| tel)?${NUMBER}`,
-  phone: `(?:(?:home|business|work|primary|other|main) )?(?:phone|telephone|tel|landline)(?: value)?${NUMBER}|number`,
+  phone: `(?:${PHONE_KIND} )?(?:phone|telephone|tel|landline)(?: value)?${NUMBER}|number|contact (?:no|nr)`,
   email: 'e ?mail(?: address| value)?',
   yard: '(?:livery )?(?:yard|stables?|barn|farm)(?: name| location)?|location',
   address: `(?:(?:home|business|other|postal|yard|street|address) )?${ADDRESS_PART}|address formatted`,
   notes: 'notes?|comments?|remarks',
   horseName: `${HORSE}|${HORSE}s? ?name|name of ${HORSE}`,
-  horseNames: 'horses|horses? names',
+  horseNames: 'horses|ponies|horses? names',
+  horseReference: 'horse (?:id|ref|reference)',
   breed: `(?:${HORSE}s? )?breed`,
   age: `(?:${HORSE}s? )?age(?: in)?(?: years| yrs)?`,
   colour: `(?:${HORSE}s? )?colou?r`,
@@ -66,19 +69,25 @@ const HORSE_NAME_MEANINGS = ['horseName', 'horseNames']
 const HORSE_DETAIL_MEANINGS = ['breed', 'age', 'colour', 'shoeingType']
 
 export function foldHeading (heading) {
-  return parseQueryTerms(heading.replace(/\(.*?\)|\d/g, ' ')).join('').trim()
+  return parseQueryTerms(heading.replace(/\(s\)/gi, 's').replace(/\(.*?\)|\d/g, ' ')).join('').trim()
 }
 
 function findMeaning (foldedHeading) {
   return HEADING_PATTERNS.find(([, pattern]) => pattern.test(foldedHeading))?.[0] ?? null
 }
 
-export function matchHeading (heading) {
+function matchSingleHeading (heading) {
   const foldedHeading = foldHeading(heading)
   const meaning = findMeaning(foldedHeading)
   if (meaning !== null || !CLIENT_PREFIX.test(foldedHeading)) return meaning
   const unprefixedMeaning = findMeaning(foldedHeading.replace(CLIENT_PREFIX, ''))
   return unprefixedMeaning === 'name' ? 'clientName' : unprefixedMeaning
+}
+
+// A heading with alternatives, such as "Horse / Pony", means the first of them that is known. Outlook's
+// "Country/Region" is one heading.
+export function matchHeading (heading) {
+  return heading.split(/(?<!country)\/| or /i).map(matchSingleHeading).find(Boolean) ?? null
 }
 
 // A plain "Name" is the horse's when no other column names a horse and another names its owner.

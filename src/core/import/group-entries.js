@@ -3,16 +3,19 @@
 import { MAX_NOTES_LENGTH } from '#shared/limits.js'
 
 import { findClientMatches, getNameKey, groupByName, isSameHorse } from './identity.js'
+import { memoize } from './memoize.js'
+import { getNumberKey } from './phone-numbers.js'
 
-const byRowNumber = (first, second) => first.rowNumber - second.rowNumber
+export const compareRowNumbers = (first, second) => first.rowNumber - second.rowNumber
 
 function fillEmptyFields (target, source) {
-  for (const [field, value] of Object.entries(source)) target[field] ??= value
+  for (const field of Object.keys(source)) target[field] ??= source[field]
 }
 
 function joinNotes (firstNotes, secondNotes) {
-  if (secondNotes === null || firstNotes?.includes(secondNotes)) return firstNotes
-  return firstNotes === null ? secondNotes : `${firstNotes}\n${secondNotes}`
+  if (firstNotes === null || secondNotes === null) return firstNotes ?? secondNotes
+  const isRepeated = `\n${firstNotes}\n`.toLowerCase().includes(`\n${secondNotes}\n`.toLowerCase())
+  return isRepeated ? firstNotes : `${firstNotes}\n${secondNotes}`
 }
 
 function removeRepeatedHorses (horses) {
@@ -22,11 +25,11 @@ function removeRepeatedHorses (horses) {
     for (const horse of namesakes) {
       const sameHorse = distinctNamesakes.find((candidate) => isSameHorse(candidate, horse))
       if (sameHorse) fillEmptyFields(sameHorse, horse)
-      else distinctNamesakes.push({ ...horse })
+      else distinctNamesakes.push(horse)
     }
     distinctHorses.push(...distinctNamesakes)
   }
-  return distinctHorses
+  return distinctHorses.map(({ reference, ...horse }) => horse)
 }
 
 // Returns the reason that the entry cannot join a client, or null once it has joined or started one.
@@ -51,20 +54,30 @@ function addEntry (namesakes, { rowNumber, reference, client, horses }) {
 }
 
 export function groupEntries (entries) {
-  const clientsByName = new Map()
   const errors = []
-  // Rows with a number go first, so that a row without one is compared with every namesake in the file.
-  const orderedEntries = [
-    ...entries.filter(({ client }) => client.phone !== null),
-    ...entries.filter(({ client }) => client.phone === null)
-  ]
-  for (const entry of orderedEntries) {
-    const nameKey = getNameKey(entry.client)
-    if (!clientsByName.has(nameKey)) clientsByName.set(nameKey, [])
-    const message = addEntry(clientsByName.get(nameKey), entry)
-    if (message !== null) errors.push({ rowNumber: entry.rowNumber, message })
+  const getCachedNameKey = memoize((name) => getNameKey({ name }))
+
+  // Each entry is compared only with the clients under its key. Returns every client in clientsByKey.
+  function addEntries (clientsByKey, addedEntries, getKey) {
+    for (const entry of addedEntries) {
+      const key = getKey(entry.client)
+      if (!clientsByKey.has(key)) clientsByKey.set(key, [])
+      const message = addEntry(clientsByKey.get(key), entry)
+      if (message !== null) errors.push({ rowNumber: entry.rowNumber, message })
+    }
+    return [...clientsByKey.values()].flat()
   }
 
-  const clients = [...clientsByName.values()].flat().sort(byRowNumber)
+  // Rows with a number go first, so that a row without one is compared with every namesake in the file.
+  const clientsWithNumber = addEntries(
+    new Map(),
+    entries.filter(({ client }) => client.phone !== null),
+    ({ name, phone }) => `${getCachedNameKey(name)}/${getNumberKey(phone)}`
+  )
+  const clients = addEntries(
+    groupByName(clientsWithNumber),
+    entries.filter(({ client }) => client.phone === null),
+    ({ name }) => getCachedNameKey(name)
+  ).sort(compareRowNumbers)
   return { clients: clients.map((client) => ({ ...client, horses: removeRepeatedHorses(client.horses) })), errors }
 }

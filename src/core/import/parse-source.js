@@ -1,10 +1,11 @@
-// Turns a source into clients with their horses, the rows that cannot be used, and any question about dates.
+// Turns a source into clients with their horses, the rows that cannot be used, and any questions for the farrier.
 
 import { inferDateOrder, isAmbiguousDate, parseDateReadings } from './dates.js'
-import { groupEntries } from './group-entries.js'
+import { compareRowNumbers, groupEntries } from './group-entries.js'
 import { ImportError } from './import-error.js'
+import { fillOwnersFromAbove } from './owner-above.js'
 import { describeLayout, readTableRow } from './table-row.js'
-import { validateEntry } from './validate-entry.js'
+import { createEntryValidator } from './validate-entry.js'
 import { readCard } from './vcard.js'
 
 // Maps each row with readRow. A row that throws an ImportError goes to errors instead.
@@ -26,24 +27,33 @@ function readEntries (source, errors) {
   return mapUsableRows(source.rows, (row) => readTableRow(layout, row.cells), errors)
 }
 
+// Returns each distinct date once, with the first row that holds it.
 function listDates (entries) {
-  return entries.flatMap(({ rowNumber, horses }) => horses
-    .flatMap((horse) => [horse.lastShodOn, horse.archivedOn].filter(Boolean))
-    .map((text) => ({ rowNumber, text, ...parseDateReadings(text) })))
+  const datesByText = new Map()
+  for (const { rowNumber, horses } of entries) {
+    for (const text of horses.flatMap((horse) => [horse.lastShodOn, horse.archivedOn])) {
+      if (text && !datesByText.has(text)) datesByText.set(text, { rowNumber, text, ...parseDateReadings(text) })
+    }
+  }
+  return [...datesByText.values()]
 }
 
 // dateQuestion is the first ambiguous date that the file does not settle; dateOrder is the farrier's answer to it.
-export function parseSource (source, { dateOrder = null } = {}) {
+// ownerQuestion is the first horse without an owner under a row with one; usesOwnerAbove is the answer to it.
+export function parseSource (source, { dateOrder = null, usesOwnerAbove = false } = {}) {
   const errors = []
   const entries = readEntries(source, errors)
+  const filled = fillOwnersFromAbove(entries)
   const dates = listDates(entries)
   const inferredOrder = inferDateOrder(dates)
-  const validEntries = mapUsableRows(entries, (entry) => validateEntry(entry, inferredOrder ?? dateOrder), errors)
+  const validateEntry = createEntryValidator(inferredOrder ?? dateOrder)
+  const validEntries = mapUsableRows(usesOwnerAbove ? filled.entries : entries, validateEntry, errors)
   const grouped = groupEntries(validEntries)
 
   return {
     clients: grouped.clients,
-    errors: [...errors, ...grouped.errors].sort((first, second) => first.rowNumber - second.rowNumber),
-    dateQuestion: inferredOrder === null ? dates.find(isAmbiguousDate) ?? null : null
+    errors: [...errors, ...grouped.errors].sort(compareRowNumbers),
+    dateQuestion: inferredOrder === null ? dates.find(isAmbiguousDate) ?? null : null,
+    ownerQuestion: filled.question
   }
 }

@@ -11,12 +11,18 @@ import { checkRowCount } from './import-limits.js'
 const DELIMITERS = [',', ';', '\t', '|']
 const HEADER_SEARCH_ROW_COUNT = 50
 const MAX_HEADING_LENGTH = 60
+const DITTO_MARK = /^(?:["”〃]|''|ditto|(?:same )?as above)$/i
 
 const NO_HEADER_MESSAGE = 'No column headings were found. ' +
   'Add a row above the list with headings such as Client, Phone, Yard and Horse.'
 
-function cleanCell (cell) {
-  return unescapeFormula(cell.replace(/[\u00a0\u202f]/g, ' ').trim())
+const cleanCell = (cell) => unescapeFormula(cell.trim())
+
+// "Ditto" can be a horse's name.
+function expandDittoMarks (cells, previousCells, columns) {
+  return cells.map((cell, index) => (
+    DITTO_MARK.test(cell) && columns[index]?.meaning !== 'horseName' ? previousCells[index] ?? '' : cell
+  ))
 }
 
 function countKnownHeadings (cells) {
@@ -40,6 +46,7 @@ function findHeader (text) {
 
 export function parseTable (text) {
   const { delimiter, headings, rowNumber: headerRowNumber } = findHeader(text)
+  const columns = matchColumns(headings)
   const rows = []
   let rowNumber = 0
 
@@ -49,8 +56,8 @@ export function parseTable (text) {
     if (errors.length > 0) {
       throw new ImportError(`Row ${rowNumber} has a quotation mark (") that isn’t closed. Fix it and try again.`)
     }
-    if (rowNumber <= headerRowNumber) return
-    const cells = data.map(cleanCell)
+    if (rowNumber <= headerRowNumber || !data.some(Boolean)) return
+    const cells = expandDittoMarks(data.map(cleanCell), rows.at(-1)?.cells ?? [], columns)
     const isRepeatedHeader = headings.every((heading, index) => cells[index] === heading)
     if (cells.some(Boolean) && !isRepeatedHeader) rows.push({ rowNumber, cells })
     checkRowCount(rows.length)
@@ -58,5 +65,5 @@ export function parseTable (text) {
 
   Papa.parse(text, { delimiter, newline: '\n', step: addRow })
   if (rows.length === 0) throw new ImportError('This file has headings but no rows under them.')
-  return { columns: matchColumns(headings), rows }
+  return { columns, rows }
 }

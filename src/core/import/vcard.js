@@ -20,16 +20,18 @@ export function splitCards (text) {
   return cardTexts.map((cardText, index) => ({ rowNumber: index + 1, text: cardText }))
 }
 
-// vcard-parser cuts a quoted-printable value at its first line break, drops spaces where a line is folded, and splits
-// a value at a plain comma. With those removed, it returns an array only for a value with semicolons.
+// vcard-parser cuts a quoted-printable value at its first line break, drops spaces where a line is folded, starts a
+// value at a colon in a quoted label, and splits a value at a plain comma. With those removed, it returns an array only
+// for a value with semicolons.
 function parseProperties (cardText) {
   return vcardParser.parse(cardText
     .replace(QUOTED_PRINTABLE_LINES, (lines) => lines.replace(/=\n/g, ''))
     .replace(/\n[ \t]/g, '')
+    .replace(/;LABEL="[^"\n]*"/gi, '')
     .replace(/\\?,/g, '\\,'))
 }
 
-const hasParameter = (property, pattern) => pattern.test(JSON.stringify(property.meta ?? {}))
+const getParameterText = (property) => JSON.stringify(property.meta ?? {})
 
 function decodeQuotedPrintable (text) {
   try {
@@ -42,7 +44,7 @@ function decodeQuotedPrintable (text) {
 function readParts (property) {
   if (property === undefined) return []
   const parts = [property.value].flat()
-  const decodedParts = hasParameter(property, /quoted-printable/i) ? parts.map(decodeQuotedPrintable) : parts
+  const decodedParts = /quoted-printable/i.test(getParameterText(property)) ? parts.map(decodeQuotedPrintable) : parts
   return decodedParts.map((part) => part.replace(/\r\n/g, '\n'))
 }
 
@@ -57,8 +59,8 @@ export function readCard (cardText) {
   if (!/^END:VCARD/im.test(cardText)) throw new ImportError('The contact is cut short.')
   const properties = parseProperties(cardText)
   const phone = chooseNumber((properties.tel ?? [])
-    .filter((property) => readText(property) !== '' && !hasParameter(property, /fax/i))
-    .map((property) => ({ text: readText(property).replace(/^tel:/, ''), isMobile: hasParameter(property, /cell/i) })))
+    .map((property) => ({ text: readText(property).replace(/^tel:/, ''), label: getParameterText(property) }))
+    .filter(({ text }) => text !== ''))
   const addressLines = readParts(properties.adr?.[0]).flatMap((part) => part.split('\n')).map((line) => line.trim())
 
   return {

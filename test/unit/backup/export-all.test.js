@@ -101,3 +101,10 @@ test('restores two clients who share a name and have no number as two', async ()
 
   expect((await importIntoEmptyAccount([entries['clients.csv']])).clients).toHaveLength(2)
 })
+
+test('restores two horses of one client that share a name as two', async () => {
+  const horses = [buildHorse({ id: 'first', name: 'Foal' }), buildHorse({ id: 'second', name: 'Foal' })]
+  const entries = await exportEntries({ clients: [buildClient()], horses })
+
+  expect((await importIntoEmptyAccount([entries['horses.csv']])).horses).toHaveLength(2)
+})

@@ -29,6 +29,50 @@ describe('grouping', () => {
   test('adds a repeated row once', () => {
     expect(parseLines([HEADER, 'Tom,,Pepper', 'Tom,,Pepper']).clients[0].horses).toHaveLength(1)
   })
+
+  test('keeps a note that is part of an earlier note', () => {
+    expect(parseLines(['Owner,Notes', 'Tom,Never pays cash', 'Tom,pays cash']).clients[0].notes)
+      .toBe('Never pays cash\npays cash')
+  })
+
+  test('keeps a repeated note once, whatever its case', () => {
+    expect(parseLines(['Owner,Notes', 'Tom,Cash', 'Tom,CASH']).clients[0].notes).toBe('Cash')
+  })
+})
+
+describe('an owner who is written once for several horses', () => {
+  const LINES = [HEADER, 'Tom,07700 900103,Pepper', ',,Fig', ',,Clover']
+
+  test('asks about the rows without an owner', () => {
+    expect(parseLines(LINES).ownerQuestion).toEqual({ rowNumber: 3, horseName: 'Fig', clientName: 'Tom' })
+  })
+
+  test('reports those rows until the farrier agrees', () => {
+    expect(parseLines(LINES).errors.map(({ rowNumber }) => rowNumber)).toEqual([3, 4])
+  })
+
+  test('gives their horses to the owner above once the farrier agrees', () => {
+    expect(parseLines(LINES, { usesOwnerAbove: true }).clients)
+      .toMatchObject([{ name: 'Tom', horses: [{ name: 'Pepper' }, { name: 'Fig' }, { name: 'Clover' }] }])
+  })
+
+  test.each([
+    ['an empty row', ['', ',,Fig']],
+    ['a row that cannot be used', ['Ann,,Star,stray cell', ',,Fig']],
+    ['another phone number', [',07700 900999,Fig']]
+  ])('does not carry the owner past %s', (description, lines) => {
+    expect(parseLines([HEADER, 'Tom,07700 900103,Pepper', ...lines], { usesOwnerAbove: true }).clients)
+      .toMatchObject([{ name: 'Tom', horses: [{ name: 'Pepper' }] }])
+  })
+
+  test.each(['""""', 'Ditto', 'as above'])('reads %s as the cell above', (mark) => {
+    expect(parseLines([HEADER, 'Tom,07700 900103,Pepper', `${mark},${mark},Fig`]).clients)
+      .toMatchObject([{ name: 'Tom', horses: [{ name: 'Pepper' }, { name: 'Fig' }] }])
+  })
+
+  test('keeps a horse called Ditto', () => {
+    expect(parseLines([HEADER, 'Tom,,Pepper', 'Ann,,Ditto']).clients[1].horses).toMatchObject([{ name: 'Ditto' }])
+  })
 })
 
 describe('rows that cannot be used', () => {
@@ -40,6 +84,11 @@ describe('rows that cannot be used', () => {
     ['Tom,,,Pepper,3.5', 'Age “3.5”'],
     ['Tom,,,,12', 'no horse’s name'],
     ['Tom,4.47701E+11,,,', 'Format the column as text'],
+    ['Tom,,tom ashby@example.com,,', 'Email “tom ashby@example.com”'],
+    ['Total,,,6,', 'a total'],
+    ['Total horses,,,6,', 'a total'],
+    ['Updated: March,,,,', 'looks like a note'],
+    ['Remember to order nails,,,,', 'looks like a note'],
     ['Ashby,Tom,,,Pepper,11', 'more cells than there are headings']
   ])('gives the reason for %s', (line, expectedMessage) => {
     expect(parseLines(['Owner,Phone,Email,Horse,Age', line]).errors)
@@ -48,6 +97,10 @@ describe('rows that cannot be used', () => {
 
   test('numbers rows as the spreadsheet does, counting the title and empty rows', () => {
     expect(parseLines(['My list', '', HEADER, '', ',,Pepper']).errors[0].rowNumber).toBe(5)
+  })
+
+  test.each(['Total Equine Ltd', 'Anna van der Berg', 'mary jane de souza'])('takes %s as a client', (name) => {
+    expect(parseLines([HEADER, `${name},,`]).clients).toMatchObject([{ name }])
   })
 
   test('keeps the other rows', () => {
@@ -112,5 +165,29 @@ describe('records that the account already holds', () => {
 
   test('adds a namesake with another number as a new client', () => {
     expect(planLine('Tom Ashby,07700 900999,Pepper').additions).toMatchObject([{ storedClient: null }])
+  })
+
+  test('matches a stored client to the namesake with their number, wherever it is in the file', () => {
+    const { clients } = parseLines([
+      'Owner,Phone,Email', 'Tom Ashby,,a@example.com', 'Tom Ashby,07700900103,b@example.com'
+    ])
+
+    expect(planImport(clients, stored).additions).toMatchObject([{ client: { email: 'a@example.com' } }])
+  })
+
+  test('matches a stored client without a number to the namesake with their horse', () => {
+    const { clients } = parseLines([HEADER, 'Tom,07700 900001,Fig', 'Tom,07700 900002,Pepper'])
+
+    expect(planImport(clients, { ...stored, storedClients: [buildClient({ name: 'Tom', phone: null })] }).additions)
+      .toMatchObject([{ storedClient: null, horses: [{ name: 'Fig' }] }])
+  })
+
+  test('adds nothing the second time for namesakes that only a reference tells apart', () => {
+    const { clients } = parseLines(['Client ID,Owner,Phone,Horse', '1,Tom,,', '2,Tom,07700 900103,Pepper'])
+    const storedClients = [
+      buildClient({ name: 'Tom', phone: '07700 900103' }), buildClient({ id: 'client-2', name: 'Tom', phone: null })
+    ]
+
+    expect(planImport(clients, { ...stored, storedClients }).additions).toEqual([])
   })
 })

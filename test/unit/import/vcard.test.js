@@ -56,3 +56,17 @@ test('reports a quoted-printable name in a legacy encoding', () => {
 test('reports a contact that is cut short', () => {
   expect(parseText('BEGIN:VCARD\nFN:Ann L').errors[0].message).toContain('cut short')
 })
+
+test('takes a number labelled iPhone as the mobile', () => {
+  expect(readClient(['FN:Ann', 'TEL;type=HOME:555 010 0001', 'TEL;type=IPHONE:555 010 0002']).phone)
+    .toBe('555 010 0002')
+})
+
+test('reads an address whose label holds a colon', () => {
+  expect(readClient(['FN:Ann', 'ADR;LABEL="Oak Farm: top yard":;;Oak Farm;Ludlow;;;']).location)
+    .toBe('Oak Farm, Ludlow')
+})
+
+test('reads the properties after a photo', () => {
+  expect(readClient(['PHOTO;ENCODING=BASE64;JPEG:/9j/4AAQ', ' SkZJRg==', '', 'FN:Ann']).name).toBe('Ann')
+})

@@ -66,6 +66,14 @@ test('stores the date that the farrier chose', async () => {
   expect(select(selectHorses)).toMatchObject([{ lastShodOn: '2026-04-03' }])
 })
 
+test('gives a horse without an owner to the client above once the farrier agrees', async () => {
+  await openPreview(['Owner,Horse', 'Tom,Pepper', ',Fig'])
+
+  await press(/Fig belongs to Tom/, 'checkbox')
+
+  expect(await screen.findByText('1 client and 2 horses')).toBeVisible()
+})
+
 test('lists a row that cannot be used with its number and reason', async () => {
   await openPreview(['Owner,Horse,Age', 'Tom,Pepper,51'])
 

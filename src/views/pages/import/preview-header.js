@@ -26,6 +26,24 @@ function DateQuestion ({ question, value, onChange }) {
   )
 }
 
+function OwnerQuestion ({ plan: { ownerQuestion, usesOwnerAbove, setUsesOwnerAbove } }) {
+  const { rowNumber, horseName, clientName } = ownerQuestion
+
+  return (
+    <>
+      <SectionLabel label='Horses with no owner' />
+      <Checkbox isChecked={usesOwnerAbove} onChange={setUsesOwnerAbove}>
+        <View style={styles.answer}>
+          <Text variant='name'>Use the owner in the row above</Text>
+          <Text variant='detail' color='textSecondary'>
+            {`${horseName} belongs to ${clientName} (row ${rowNumber}), and so on down the list.`}
+          </Text>
+        </View>
+      </Checkbox>
+    </>
+  )
+}
+
 function TickAll ({ plan: { additions, tickedAdditions, setTicked } }) {
   const isChecked = tickedAdditions.length === additions.length || (tickedAdditions.length > 0 && 'mixed')
 
@@ -64,6 +82,7 @@ export function PreviewHeader ({ plan, rowName, onOpenSheet }) {
           onPress={() => onOpenSheet('columns')}
         />
       )}
+      {plan.ownerQuestion !== null && <OwnerQuestion plan={plan} />}
       {dateQuestion !== null && additions.length > 0 && (
         <DateQuestion question={dateQuestion} value={dateOrder} onChange={setDateOrder} />
       )}
@@ -75,5 +94,6 @@ export function PreviewHeader ({ plan, rowName, onOpenSheet }) {
 
 const styles = StyleSheet.create({
   banner: { marginTop: SPACING.lg },
-  question: { marginBottom: SPACING.md }
+  question: { marginBottom: SPACING.md },
+  answer: { flex: 1 }
 })

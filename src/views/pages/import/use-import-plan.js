@@ -5,17 +5,18 @@ import { parseSource } from '#core/import/parse-source.js'
 import { planImport } from '#core/import/plan-import.js'
 import { selectClients, selectHorses } from '#core/records/selectors.js'
 
-// What the file would add under the farrier's corrections: column meanings, date order and unticked clients.
+// What the file would add under the farrier's corrections: column meanings, answers and unticked clients.
 export function useImportPlan (source) {
   const storedClients = useSelector(selectClients)
   const storedHorses = useSelector(selectHorses)
   const [columns, setColumns] = useState(source.columns ?? null)
   const [dateOrder, setDateOrder] = useState(null)
+  const [usesOwnerAbove, setUsesOwnerAbove] = useState(false)
   const [untickedRowNumbers, setUntickedRowNumbers] = useState(new Set())
 
-  const { clients, errors, dateQuestion } = useMemo(
-    () => parseSource({ ...source, columns }, { dateOrder }),
-    [source, columns, dateOrder]
+  const { clients, errors, dateQuestion, ownerQuestion } = useMemo(
+    () => parseSource({ ...source, columns }, { dateOrder, usesOwnerAbove }),
+    [source, columns, dateOrder, usesOwnerAbove]
   )
   const { additions, unchangedClientCount } = useMemo(
     () => planImport(clients, { storedClients, storedHorses }),
@@ -39,6 +40,9 @@ export function useImportPlan (source) {
     dateQuestion,
     dateOrder,
     setDateOrder,
+    ownerQuestion,
+    usesOwnerAbove,
+    setUsesOwnerAbove,
     errors,
     additions,
     unchangedClientCount,
