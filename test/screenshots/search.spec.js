@@ -1,3 +1,5 @@
+import { DAY_MS } from '#shared/limits.js'
+
 import { addSamplePractice } from '../../dev/sample-data/sample-practice.js'
 import { expect, test } from '../e2e/support/fixtures.js'
 import { captureScreen } from './support/capture-screen.js'
@@ -27,4 +29,18 @@ test('search with no visits and no signal', async ({ account, openDevice }) => {
 
   await expect(page.getByText('No visits yet')).toBeVisible()
   await captureScreen(page, 'search-empty')
+})
+
+test('search with long names, long notes and many filters', async ({ account, openDevice }) => {
+  const client = account.addClient({ name: 'Lady Arabella Featherstonehaugh-Cholmondeley of Much Wenlock and Clun' })
+  const tags = ['competition', 'remedial', 'youngster']
+  const horse = account.addHorse(client, { name: 'Ballynahinch Midnight Rendezvous of the Western Isles', tags })
+  const notes = `${'Stood well for the trim. '.repeat(20)}Outside heel low. ${'Review next time. '.repeat(20)}`
+  for (let dayCount = 1; dayCount <= 8; dayCount++) {
+    account.addVisit(horse, { notes, startedAt: Date.now() - dayCount * DAY_MS })
+  }
+  const page = await openDevice(account, { path: `/search?query=heel&tags=${tags.join('&tags=')}` })
+
+  await expect(page.getByRole('button', { name: /^Ballynahinch/ }).first()).toBeVisible()
+  await captureScreen(page, 'search-overflow')
 })

@@ -22,10 +22,15 @@ function foldLetters (text) {
     .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter])
 }
 
+function repeatWithoutApostrophes (wordEnding) {
+  const letters = wordEnding.replaceAll("'", '')
+  return `${letters} ${letters}`
+}
+
 // foldText('Síle O’Neill') returns ' sile oneill neill', so that "O'Neill", "oneill" and "neill" all match.
 export function foldText (text) {
   const foldedText = foldLetters(` ${text}`)
-  const joinedText = foldedText.includes("'") ? foldedText.replace(/'([a-z]*)/g, '$1 $1') : foldedText
+  const joinedText = foldedText.includes("'") ? foldedText.replace(/'[a-z']*/g, repeatWithoutApostrophes) : foldedText
   return joinedText.replace(PUNCTUATION_BEFORE_WORD, ' ')
 }
 

@@ -26,6 +26,7 @@ test.each([
   ['CHLOÉ', { horse: { name: 'Chloe' } }],
   ['o\'neill', { client: { name: 'Síle O’Neill' } }],
   ['neill', { client: { name: 'Síle O’Neill' } }],
+  ['o\'neill\'s', { client: { location: 'O’Neill’s Yard' } }],
   ['oak far', { client: { location: 'Oak Farm' } }],
   ['remed', { horse: { tags: ['remedial'] } }],
   ['stud', { visits: [{ tags: ['studs'] }] }],
