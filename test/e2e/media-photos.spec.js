@@ -2,10 +2,12 @@ import { readFileSync } from 'node:fs'
 import path from 'node:path'
 
 import { SAMPLE_MEDIA_DIRECTORY } from '../../dev/paths.js'
+import { restartApp } from './support/device.js'
 import { expect, test } from './support/fixtures.js'
 import {
   addOpenVisit, dragAcross, findSamplePhoto, getButton, listServerMedia, pickFromLibrary, readStoredFile
 } from './support/media.js'
+import { exportFile } from './support/shares.js'
 
 const LANDSCAPE_PHOTO = findSamplePhoto('lateral')
 const LANDSCAPE_BYTES = readFileSync(path.join(SAMPLE_MEDIA_DIRECTORY, LANDSCAPE_PHOTO.fileName))
@@ -13,6 +15,11 @@ const LANDSCAPE_BYTES = readFileSync(path.join(SAMPLE_MEDIA_DIRECTORY, LANDSCAPE
 // An EXIF segment with one tag: Orientation (0x0112) = 6, a quarter turn clockwise.
 const QUARTER_TURN_SEGMENT =
   Buffer.from('ffe100224578696600004d4d002a00000008000101120003000000010006000000000000', 'hex')
+const ROTATED_PHOTO_FILE = {
+  name: 'portrait.jpg',
+  mimeType: 'image/jpeg',
+  buffer: Buffer.concat([LANDSCAPE_BYTES.subarray(0, 2), QUARTER_TURN_SEGMENT, LANDSCAPE_BYTES.subarray(2)])
+}
 
 // Decodes a JPEG. Returns its size, and the colour at [x, y] given as fractions of that size.
 function inspectJpeg (page, bytes, point = [0, 0]) {
@@ -24,6 +31,12 @@ function inspectJpeg (page, bytes, point = [0, 0]) {
     const [red, green, blue] = context.getImageData(x * width, y * height, 1, 1).data
     return { width, height, isRed: red > 220 && green < 110 && blue < 90 }
   }, { base64: bytes.toString('base64'), point })
+}
+
+// Chromium writes each image's dictionary uncompressed.
+function listPdfImageSizes (bytes) {
+  const matches = bytes.toString('latin1').matchAll(/\/Subtype \/Image\s+\/Width (\d+)\s+\/Height (\d+)/g)
+  return Array.from(matches, ([, width, height]) => ({ width: Number(width), height: Number(height) }))
 }
 
 // The circle passes through the point (0.3, 0.5).
@@ -59,9 +72,8 @@ test('a portrait photo with EXIF rotation is upright as original, thumbnail and 
 ) => {
   const { visit, visitPath } = addOpenVisit(account)
   const page = await openDevice(account, { path: visitPath })
-  const buffer = Buffer.concat([LANDSCAPE_BYTES.subarray(0, 2), QUARTER_TURN_SEGMENT, LANDSCAPE_BYTES.subarray(2)])
 
-  await pickFromLibrary(page, { name: 'portrait.jpg', mimeType: 'image/jpeg', buffer })
+  await pickFromLibrary(page, ROTATED_PHOTO_FILE)
   await saveCircledCopy(page)
   await expect(page.getByRole('button', { name: 'Photo · Backed up' })).toHaveCount(2)
 
@@ -72,6 +84,18 @@ test('a portrait photo with EXIF rotation is upright as original, thumbnail and 
     expect(await inspectJpeg(page, original)).toMatchObject({ width: 1200, height: 1600 })
     expect(await inspectJpeg(page, thumbnail)).toMatchObject({ width: 360, height: 480 })
   }
+})
+
+test('a portrait photo with EXIF rotation is upright in the PDF', async ({ account, openDevice }) => {
+  const { horse, visitPath } = addOpenVisit(account)
+  const page = await openDevice(account, { path: visitPath })
+  await pickFromLibrary(page, ROTATED_PHOTO_FILE)
+  await expect(page.getByRole('button', { name: /^Photo · / })).toBeVisible()
+  await restartApp(page, `/settings/export?horseId=${horse.id}`)
+
+  const { bytes } = await exportFile(page, 'Export PDF')
+
+  expect(listPdfImageSizes(bytes)).toEqual([{ width: 360, height: 480 }])
 })
 
 test('a swipe shows the visit’s next photo', async ({ account, openDevice }) => {
