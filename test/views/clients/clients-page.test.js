@@ -72,6 +72,16 @@ describe('client detail', () => {
     expect(links.open).toHaveBeenCalledWith(expectedUrl)
   })
 
+  test('Call keeps a plus sign that is inside brackets', async () => {
+    const links = { open: jest.fn() }
+    const clients = [buildClient({ phone: '(+44) (0)7700 900123' })]
+    await renderApp({ path: '/clients/client-1', records: { clients }, links })
+
+    await press('Call')
+
+    expect(links.open).toHaveBeenCalledWith('tel:+447700900123')
+  })
+
   test('says when the phone cannot open a link', async () => {
     const links = { open: jest.fn().mockRejectedValue(new Error('No handler')) }
     await renderApp({ path: '/clients/client-1', records: { clients: [buildClient({ phone: '123' })] }, links })

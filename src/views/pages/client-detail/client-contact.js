@@ -3,16 +3,12 @@ import MessageSquare from 'lucide-react-native/icons/message-square'
 import Phone from 'lucide-react-native/icons/phone'
 import { StyleSheet, View } from 'react-native'
 
+import { getDialString } from '#core/clients/dial-string.js'
 import { SPACING } from '#styles/spacing.js'
 import { SectionLabel } from '#views/components/section-label.js'
 import { Text } from '#views/components/text.js'
 import { TileButton } from '#views/components/tile-button.js'
 import { useOpenLink } from '#views/hooks/use-open-link.js'
-
-// Keeps the digits and a leading plus sign. The '(0)' of '+44 (0)7700 900123' is not dialled.
-function getDialString (phone) {
-  return phone.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/(?!^\+)\D/g, '')
-}
 
 function TextSection ({ label, text }) {
   if (!text) return null
