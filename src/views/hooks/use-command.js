@@ -14,17 +14,18 @@ export function describeFailure (error, fallbackMessage = SAVE_FAILURE_MESSAGE) 
   return fallbackMessage
 }
 
-// Returns runCommand(thunk, { failureMessage }), which resolves to { isDone, result } or { isDone, error }. A failure
-// shows as a toast, which the next success clears.
+// Returns runCommand(thunk, { successMessage, failureMessage }), which resolves to { isDone, result } or
+// { isDone, error }. A failure shows as a toast, which the next success clears.
 export function useCommand () {
   const dispatch = useDispatch()
   const showToast = useToast()
   const failureToastRef = useRef(null)
 
-  return useCallback(async (command, { failureMessage } = {}) => {
+  return useCallback(async (command, { successMessage, failureMessage } = {}) => {
     try {
       const result = await dispatch(command)
-      showToast((toast) => toast === failureToastRef.current ? null : toast)
+      if (successMessage) showToast({ message: successMessage })
+      else showToast((toast) => toast === failureToastRef.current ? null : toast)
       return { isDone: true, result }
     } catch (error) {
       failureToastRef.current = { tone: 'error', message: failureMessage ?? describeFailure(error) }

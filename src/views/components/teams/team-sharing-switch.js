@@ -5,10 +5,9 @@ import { selectUser } from '#core/auth/selectors.js'
 import { selectIsOnline, selectTeam } from '#core/sync/selectors.js'
 import { setHorseSharing } from '#core/teams/commands.js'
 import { Switch } from '#views/components/switch.js'
+import { useCommand } from '#views/hooks/use-command.js'
 import { useConfirm } from '#views/hooks/use-confirm.js'
 import { useToast } from '#views/hooks/use-toast.js'
-
-import { useTeamCommand } from './use-team-command.js'
 
 function describeSharing ({ isShared, isPending, isOnline }) {
   if (isPending) return isShared ? 'Sharing…' : 'Stopping…'
@@ -20,7 +19,7 @@ function describeSharing ({ isShared, isPending, isOnline }) {
 export function TeamSharingSwitch ({ horse, style }) {
   const confirm = useConfirm()
   const showToast = useToast()
-  const runTeamCommand = useTeamCommand()
+  const runCommand = useCommand()
   const user = useSelector(selectUser)
   const team = useSelector(selectTeam)
   const isOnline = useSelector(selectIsOnline)
@@ -45,10 +44,9 @@ export function TeamSharingSwitch ({ horse, style }) {
     if (!isOnline) return showToast({ message: 'No signal. Sharing can’t be changed for now.' })
     if (shouldShare && !await confirmSharing()) return
     setPendingValue(shouldShare)
-    await runTeamCommand(
-      setHorseSharing({ changes: [{ horse, isShared: shouldShare }] }),
-      shouldShare ? `${horse.name} is shared with your team` : `${horse.name} is no longer shared`
-    )
+    await runCommand(setHorseSharing({ changes: [{ horse, isShared: shouldShare }] }), {
+      successMessage: shouldShare ? `${horse.name} is shared with your team` : `${horse.name} is no longer shared`
+    })
     setPendingValue(null)
   }
 

@@ -5,7 +5,6 @@ import { Banner } from '#views/components/banner.js'
 import { EmptyState } from '#views/components/empty-state.js'
 import { OfflineBanner } from '#views/components/offline-banner.js'
 import { useCommand } from '#views/hooks/use-command.js'
-import { useToast } from '#views/hooks/use-toast.js'
 import { PageLayout } from '#views/layouts/page-layout.js'
 
 import { DeletedList } from './deleted-list.js'
@@ -13,12 +12,10 @@ import { useDeletedItems } from './use-deleted-items.js'
 
 export function RecentlyDeletedPage () {
   const runCommand = useCommand()
-  const showToast = useToast()
   const { items, hasFailed, reload } = useDeletedItems()
 
   async function restore (item) {
-    const { isDone } = await runCommand(restoreDeletedItem(item))
-    if (isDone) showToast({ message: `${item.title} restored` })
+    await runCommand(restoreDeletedItem(item), { successMessage: `${item.title} restored` })
     await reload()
   }
 

@@ -10,7 +10,7 @@ import { Banner } from '#views/components/banner.js'
 import { Button } from '#views/components/button.js'
 import { CodeField } from '#views/components/code-field.js'
 import { Text } from '#views/components/text.js'
-import { useToast } from '#views/hooks/use-toast.js'
+import { useCommand } from '#views/hooks/use-command.js'
 import { WelcomeLayout } from '#views/layouts/welcome-layout.js'
 
 import { showRequestError } from './request-error.js'
@@ -18,7 +18,7 @@ import { ResendButton } from './resend-button.js'
 
 export function CodeStep ({ email, onChangeEmail }) {
   const dispatch = useDispatch()
-  const showToast = useToast()
+  const runCommand = useCommand()
   const form = useForm({
     resolver: zodResolver(verifyCodeSchema),
     defaultValues: { email, code: '' },
@@ -41,15 +41,9 @@ export function CodeStep ({ email, onChangeEmail }) {
   }
 
   async function resendCode () {
-    try {
-      await dispatch(requestSignInCode({ email }))
-    } catch (error) {
-      showToast({ tone: 'error', message: error.message })
-      return false
-    }
-    changeCode('')
-    showToast({ message: 'New code sent' })
-    return true
+    const { isDone } = await runCommand(requestSignInCode({ email }), { successMessage: 'New code sent' })
+    if (isDone) changeCode('')
+    return isDone
   }
 
   const message = (

@@ -5,7 +5,7 @@ import { leaveTeam } from '#core/teams/commands.js'
 import { selectIsTeamOwner, selectUnsentTeamRecordCount } from '#core/teams/selectors.js'
 import { formatCount } from '#shared/format-count.js'
 import { Button } from '#views/components/button.js'
-import { useTeamCommand } from '#views/components/teams/use-team-command.js'
+import { useCommand } from '#views/hooks/use-command.js'
 import { useConfirm } from '#views/hooks/use-confirm.js'
 
 // A team cannot outlast its owner's membership, so for the owner leaving closes it.
@@ -36,7 +36,7 @@ function describeUnsentRecords (recordCount) {
 
 export function LeaveTeamButton ({ style }) {
   const confirm = useConfirm()
-  const runTeamCommand = useTeamCommand()
+  const runCommand = useCommand()
   const isOnline = useSelector(selectIsOnline)
   const unsentCount = useSelector(selectUnsentTeamRecordCount)
   const { label, title, message, successMessage } = getWording(useSelector(selectTeam), useSelector(selectIsTeamOwner))
@@ -45,7 +45,7 @@ export function LeaveTeamButton ({ style }) {
     const isConfirmed = await confirm({
       title, message: message + describeUnsentRecords(unsentCount), confirmLabel: label, isDestructive: true
     })
-    if (isConfirmed) await runTeamCommand(leaveTeam(), successMessage)
+    if (isConfirmed) await runCommand(leaveTeam(), { successMessage })
   }
 
   return <Button variant='dangerOutline' label={label} isDisabled={!isOnline} onPress={leave} style={style} />

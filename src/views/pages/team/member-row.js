@@ -11,13 +11,13 @@ import { SPACING } from '#styles/spacing.js'
 import { IconButton } from '#views/components/icon-button.js'
 import { Initials } from '#views/components/initials.js'
 import { ListRow } from '#views/components/list-row.js'
-import { useTeamCommand } from '#views/components/teams/use-team-command.js'
 import { Text } from '#views/components/text.js'
+import { useCommand } from '#views/hooks/use-command.js'
 import { useConfirm } from '#views/hooks/use-confirm.js'
 
 export function MemberRow ({ member, hasDivider }) {
   const confirm = useConfirm()
-  const runTeamCommand = useTeamCommand()
+  const runCommand = useCommand()
   const isOnline = useSelector(selectIsOnline)
   const isSelf = useSelector(selectUser).id === member.userId
   const canRemove = useSelector(selectIsTeamOwner) && !isSelf
@@ -34,7 +34,7 @@ export function MemberRow ({ member, hasDivider }) {
     })
     if (!isConfirmed) return
     setIsRemoving(true)
-    await runTeamCommand(removeMember(member), `${name} has been removed`)
+    await runCommand(removeMember(member), { successMessage: `${name} has been removed` })
     setIsRemoving(false)
   }
 

@@ -10,8 +10,8 @@ import { SPACING } from '#styles/spacing.js'
 import { createThemedStyles } from '#styles/theme.js'
 import { Button } from '#views/components/button.js'
 import { SectionLabel } from '#views/components/section-label.js'
-import { useTeamCommand } from '#views/components/teams/use-team-command.js'
 import { Text } from '#views/components/text.js'
+import { useCommand } from '#views/hooks/use-command.js'
 import { useNow } from '#views/hooks/use-now.js'
 
 function describeInvitation ({ invitedByName }, { isExpired, team }) {
@@ -23,11 +23,16 @@ function describeInvitation ({ invitedByName }, { isExpired, team }) {
 
 function ReceivedInvitation ({ invitation }) {
   const styles = useStyles()
-  const runTeamCommand = useTeamCommand()
+  const runCommand = useCommand()
   const now = useNow()
   const isOnline = useSelector(selectIsOnline)
   const team = useSelector(selectTeam)
   const isExpired = isInvitationExpired(invitation, now)
+
+  const decline = () => runCommand(declineInvitation(invitation), { successMessage: 'Invitation removed' })
+  const accept = () => runCommand(acceptInvitation(invitation), {
+    successMessage: `You’ve joined ${invitation.teamName}`
+  })
 
   return (
     <>
@@ -45,14 +50,14 @@ function ReceivedInvitation ({ invitation }) {
             variant='secondary'
             label={isExpired ? 'Dismiss' : 'Decline'}
             isDisabled={!isOnline}
-            onPress={() => runTeamCommand(declineInvitation(invitation), 'Invitation removed')}
+            onPress={decline}
             style={styles.action}
           />
           {!isExpired && !team && (
             <Button
               label='Accept'
               isDisabled={!isOnline}
-              onPress={() => runTeamCommand(acceptInvitation(invitation), `You’ve joined ${invitation.teamName}`)}
+              onPress={accept}
               style={styles.action}
             />
           )}

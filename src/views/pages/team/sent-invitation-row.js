@@ -11,12 +11,12 @@ import { isInvitationExpired } from '#shared/team-schemas.js'
 import { ListRow } from '#views/components/list-row.js'
 import { MenuButton } from '#views/components/menu-button.js'
 import { IconSquare } from '#views/components/teams/icon-square.js'
-import { useTeamCommand } from '#views/components/teams/use-team-command.js'
 import { Text } from '#views/components/text.js'
+import { useCommand } from '#views/hooks/use-command.js'
 import { useNow } from '#views/hooks/use-now.js'
 
 export function SentInvitationRow ({ invitation, hasDivider }) {
-  const runTeamCommand = useTeamCommand()
+  const runCommand = useCommand()
   const now = useNow()
   const isOnline = useSelector(selectIsOnline)
   const isOwner = useSelector(selectIsTeamOwner)
@@ -27,13 +27,13 @@ export function SentInvitationRow ({ invitation, hasDivider }) {
     {
       label: 'Send again',
       icon: Send,
-      onPress: () => runTeamCommand(inviteMember({ email }), `Invitation sent to ${email}`)
+      onPress: () => runCommand(inviteMember({ email }), { successMessage: `Invitation sent to ${email}` })
     },
     {
       label: 'Cancel invitation',
       icon: X,
       isDestructive: true,
-      onPress: () => runTeamCommand(cancelInvitation(invitation), 'Invitation cancelled')
+      onPress: () => runCommand(cancelInvitation(invitation), { successMessage: 'Invitation cancelled' })
     }
   ]
 
