@@ -1,16 +1,17 @@
 import { PageList } from './page-list.js'
 import { SectionLabel } from './section-label.js'
 
-function flattenSection ({ label, rows }) {
+function flattenSection ({ label, color, rows }) {
   const rowItems = rows.map((row, index) => ({ key: row.id, row, hasDivider: index < rows.length - 1 }))
-  return label && rows.length > 0 ? [{ key: label, label, rowCount: rows.length }, ...rowItems] : rowItems
+  return label && rows.length > 0 ? [{ key: label, label, color, rowCount: rows.length }, ...rowItems] : rowItems
 }
 
-// sections is [{ label?, rows }], and each row has an id. A section without rows is left out.
+// sections is [{ label?, color?, rows }], and each row has an id. A section without rows is left out.
 // renderRow receives { row, hasDivider }.
 export function SectionedList ({ sections, renderRow, ...listProps }) {
   function renderItem ({ item }) {
-    return item.row ? renderRow(item) : <SectionLabel label={item.label} detail={item.rowCount} isAboveRows />
+    if (item.row) return renderRow(item)
+    return <SectionLabel label={item.label} color={item.color} detail={item.rowCount} isAboveRows />
   }
 
   return (
