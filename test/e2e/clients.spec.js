@@ -1,6 +1,5 @@
 import { expect, test } from './support/fixtures.js'
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true })
+import { getButton } from './support/media.js'
 
 function addClients (account, clientCount) {
   for (let index = 0; index < clientCount; index++) account.addClient({ name: `Client ${100 + index}` })

@@ -42,11 +42,18 @@ test('the list empties when the signal returns', async () => {
   expect(await findHeading('All backed up')).toBeOnTheScreen()
 })
 
-test('refused work shows its reason and can be exported', async () => {
+test('refused work shows its reason', async () => {
   await renderWithRefusedClient()
 
   expect(await screen.findByRole('button', { name: /Hannah Pryce/ })).toHaveTextContent(/safe on this phone/)
-  expect(screen.getByRole('button', { name: 'Export unsent work' })).toBeOnTheScreen()
+})
+
+test('refused work can be exported', async () => {
+  await renderWithRefusedClient()
+
+  await press('Export unsent work')
+
+  expect(await findHeading(/^Export all/)).toBeOnTheScreen()
 })
 
 test('Try now sends refused work again', async () => {
