@@ -1,18 +1,26 @@
+// Vite runs in a process of its own, because it exits on SIGTERM without waiting for the emulators to stop.
+
 import path from 'node:path'
 
-import { build, createServer, preview } from 'vite'
+import { PROJECT_DIRECTORY } from '../paths.js'
+import { startChildProcess } from './child-process.js'
 
-import { createPreviewConfig } from './preview-config.js'
-
-// Serves the sources and reloads the page when one changes.
-export async function startLivePreview () {
-  const server = await createServer(createPreviewConfig({ mode: 'development' }))
-  return server.listen()
+function startPreview (dataDirectory, args) {
+  return startChildProcess({
+    name: 'The preview',
+    command: process.execPath,
+    args: ['dev/stack/serve-preview.js', ...args],
+    cwd: PROJECT_DIRECTORY,
+    logPath: path.join(dataDirectory, 'preview.log'),
+    readyPattern: /Preview ready/
+  })
 }
 
-// Serves an optimised build, which is what tests and benchmarks run against.
-export async function startBuiltPreview ({ dataDirectory }) {
-  const config = createPreviewConfig({ mode: 'production', outputDirectory: path.join(dataDirectory, 'preview') })
-  await build(config)
-  return preview(config)
+export function startLivePreview ({ dataDirectory }) {
+  return startPreview(dataDirectory, [])
+}
+
+// Tests and benchmarks run against an optimised build.
+export function startBuiltPreview ({ dataDirectory }) {
+  return startPreview(dataDirectory, [path.join(dataDirectory, 'preview')])
 }
