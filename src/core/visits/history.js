@@ -2,7 +2,6 @@
 
 import isEqual from 'fast-deep-equal'
 
-import { editTranscript } from '#core/media/commands.js'
 import { editRecord } from '#core/records/commands.js'
 import { selectStoredMedia, selectStoredVisit, selectTranscript } from '#core/records/selectors.js'
 
@@ -28,6 +27,5 @@ export function selectCanRestore (state, auditEntry) {
 export const restoreOldValue = (auditEntry) => (dispatch, getState) => {
   const { recordType, field, oldValue } = auditEntry
   const record = selectAuditedRecord(getState(), auditEntry)
-  if (recordType === 'transcripts') return dispatch(editTranscript(record, oldValue))
   return dispatch(editRecord({ collection: recordType, record, changes: { [field]: oldValue } }))
 }

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
-import { selectVisitMedia } from '#core/records/selectors.js'
+import { selectVisitAuditEntries, selectVisitMedia } from '#core/records/selectors.js'
 
-import { buildAuditEntry, buildMedia, DEFAULT_TIME } from '../../support/record-builders.js'
+import { buildAuditEntry, buildMedia, buildTranscript, DEFAULT_TIME } from '../../support/record-builders.js'
 import { press } from '../../support/render-app.js'
 import { buildTeammateOptions, renderVisit } from './render-visit.js'
 
@@ -33,6 +33,19 @@ test('the value that a restore replaced can be restored in turn', async () => {
   await press('Restore Notes')
   await press('Restore Notes')
   expect(getVisit().notes).toBe('Heel better')
+})
+
+test('each restore of a transcript has its own entry', async () => {
+  const entry = { ...notesChange, recordType: 'transcripts', recordId: 'media-1', field: 'editedText' }
+  const records = {
+    media: [buildMedia({ kind: 'audio' })], transcripts: [buildTranscript({ editedText: 'Heel better', edited: true })]
+  }
+  const { select } = await renderHistory(entry, { records })
+  await press('Restore Transcript')
+  await press('Restore Transcript')
+
+  const entries = select(selectVisitAuditEntries, 'visit-1').filter(({ id }) => id !== buildAuditEntry().id)
+  expect(entries.map(({ newValue }) => newValue)).toEqual(['Heel better', 'Heel low'])
 })
 
 test('deleted media can be restored', async () => {
