@@ -18,6 +18,13 @@ export const startVisit = (horse) => (dispatch, getState, { clock }) => dispatch
 // changes is an object, or a function of the stored visit when it depends on a current value.
 export const editVisit = (visit, changes) => editRecord({ collection: 'visits', record: visit, changes })
 
+// Applies the difference between visit.tags and tags to the stored tags, which an earlier tap may have changed.
+export const changeVisitTags = (visit, tags) => editVisit(visit, (storedVisit) => {
+  const keptTags = storedVisit.tags.filter((tag) => tags.includes(tag) || !visit.tags.includes(tag))
+  const addedTags = tags.filter((tag) => !visit.tags.includes(tag))
+  return { tags: [...keptTags, ...addedTags] }
+})
+
 export const typeVisitField = (visit, field, value) => (
   editRecord({ collection: 'visits', record: visit, changes: { [field]: value }, isTyping: true })
 )

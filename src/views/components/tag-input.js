@@ -1,7 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus'
 import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
+import { useSelector } from 'react-redux'
 
+import { selectTagSuggestions } from '#core/visits/selectors.js'
 import { tagsSchema } from '#shared/field-schemas.js'
 
 import { Button } from './button.js'
@@ -12,12 +14,15 @@ import { Sheet } from './sheet.js'
 import { TextField } from './text-field.js'
 
 const MAX_SUGGESTION_COUNT = 12
+const NO_SUGGESTIONS = []
 
-// suggestions are the tags in use elsewhere, most relevant first. A draft survives closing the sheet.
-export function TagInput ({ tags, onChange, suggestions = [] }) {
+// Suggests the tags in use elsewhere. A draft survives closing the sheet.
+export function TagInput ({ tags, onChange }) {
   const [isOpen, setIsOpen] = useState(false)
   const [draft, setDraft] = useState('')
   const [error, setError] = useState(null)
+  // Every edit to a visit invalidates the suggestions, so they are selected only while the sheet is open.
+  const suggestions = useSelector((state) => isOpen ? selectTagSuggestions(state) : NO_SUGGESTIONS)
 
   const matchingSuggestions = suggestions
     .filter((tag) => !tags.includes(tag) && tag.includes(draft.trim().toLowerCase()))

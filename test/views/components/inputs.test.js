@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
+import { Provider } from 'react-redux'
 
 import { Button } from '#views/components/button.js'
 import { MonthGrid } from '#views/components/month-grid.js'
@@ -6,7 +7,9 @@ import { TagInput } from '#views/components/tag-input.js'
 import { ServicesContext } from '#views/contexts/services-context.js'
 
 import { createMemoryServices } from '../../support/memory-services.js'
+import { buildClient, buildHorse } from '../../support/record-builders.js'
 import { fillField, press } from '../../support/render-app.js'
+import { startSignedInStore } from '../../support/test-store.js'
 
 function renderWithServices (element) {
   render(<ServicesContext value={createMemoryServices()}>{element}</ServicesContext>)
@@ -23,8 +26,14 @@ test('Button ignores a second press while onPress is pending', () => {
 })
 
 describe('TagInput', () => {
+  async function renderTagInput (props) {
+    const records = { clients: [buildClient()], horses: [buildHorse({ tags: ['front', 'remedial'] })] }
+    const { store } = await startSignedInStore({ records })
+    render(<Provider store={store}><TagInput {...props} /></Provider>)
+  }
+
   test('refuses a 31-character tag and keeps the text', async () => {
-    render(<TagInput tags={[]} onChange={jest.fn()} />)
+    await renderTagInput({ tags: [], onChange: jest.fn() })
 
     await press('Add tag')
     await fillField('Tag', 'a'.repeat(31))
@@ -36,7 +45,7 @@ describe('TagInput', () => {
 
   test('adds a suggestion', async () => {
     const handleChange = jest.fn()
-    render(<TagInput tags={['front']} suggestions={['front', 'remedial']} onChange={handleChange} />)
+    await renderTagInput({ tags: ['front'], onChange: handleChange })
 
     await press('Add tag')
     await press('remedial')
@@ -46,7 +55,7 @@ describe('TagInput', () => {
 
   test('removes a tag', async () => {
     const handleChange = jest.fn()
-    render(<TagInput tags={['front', 'hind']} onChange={handleChange} />)
+    await renderTagInput({ tags: ['front', 'hind'], onChange: handleChange })
 
     await press('Remove tag front')
 

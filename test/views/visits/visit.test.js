@@ -89,6 +89,15 @@ test('a tag used on another visit is suggested', async () => {
   expect(getVisit().tags).toEqual(['studs'])
 })
 
+test('two tags removed before either is stored both stay removed', async () => {
+  const { getVisit } = await renderVisit({ visit: { tags: ['front', 'hind', 'studs'] } })
+  await flushUpdates(() => {
+    fireEvent.press(screen.getByRole('button', { name: 'Remove tag front' }))
+    fireEvent.press(screen.getByRole('button', { name: 'Remove tag hind' }))
+  })
+  expect(getVisit().tags).toEqual(['studs'])
+})
+
 test('End visit stores the time and closes the page', async () => {
   const { getVisit, services } = await renderVisit()
   services.clock.advance(40 * MINUTE_MS)

@@ -2,7 +2,6 @@ import { Controller } from 'react-hook-form'
 import { useSelector } from 'react-redux'
 
 import { selectHorseSummaries } from '#core/records/selectors.js'
-import { selectTagSuggestions } from '#core/visits/selectors.js'
 import { DateField } from '#views/components/date-field.js'
 import { Field } from '#views/components/field.js'
 import { FormTextField, NAME_INPUT_PROPS } from '#views/components/form-text-field.js'
@@ -16,7 +15,6 @@ const NEW_OWNER_HINT = 'Earlier visits stay with the horse, and start unticked w
 // horse is undefined for a new horse.
 export function HorseFields ({ horse, control, getNextFieldProps }) {
   const today = useToday()
-  const tagSuggestions = useSelector(selectTagSuggestions)
   const hasCycleVisit = useSelector((state) => Boolean(selectHorseSummaries(state)[horse?.id]?.lastCycleDate))
 
   return (
@@ -75,7 +73,7 @@ export function HorseFields ({ horse, control, getNextFieldProps }) {
         control={control}
         name='tags'
         render={({ field: { value, onChange } }) => (
-          <Field label='Tags'><TagInput tags={value} onChange={onChange} suggestions={tagSuggestions} /></Field>
+          <Field label='Tags'><TagInput tags={value} onChange={onChange} /></Field>
         )}
       />
     </>

@@ -1,18 +1,15 @@
-import { shallowEqual, useSelector } from 'react-redux'
-
-import { selectTagSuggestions } from '#core/visits/selectors.js'
+import { changeVisitTags } from '#core/visits/commands.js'
 import { SectionLabel } from '#views/components/section-label.js'
 import { TagInput } from '#views/components/tag-input.js'
-import { useEditVisit } from '#views/components/visits/use-edit-visit.js'
+import { useCommand } from '#views/hooks/use-command.js'
 
 export function TagsSection ({ visit }) {
-  const saveChanges = useEditVisit(visit)
-  const suggestions = useSelector(selectTagSuggestions, shallowEqual)
+  const runCommand = useCommand()
 
   return (
     <>
       <SectionLabel label='Tags' />
-      <TagInput tags={visit.tags} suggestions={suggestions} onChange={(tags) => saveChanges({ tags })} />
+      <TagInput tags={visit.tags} onChange={(tags) => runCommand(changeVisitTags(visit, tags))} />
     </>
   )
 }
