@@ -10,12 +10,16 @@ import { createThemedStyles } from '#styles/theme.js'
 import { Icon } from '#views/components/icon.js'
 import { MediaThumbnail } from '#views/components/media/media-thumbnail.js'
 import { Touchable } from '#views/components/touchable.js'
+import { useIsLargeText } from '#views/hooks/use-is-large-text.js'
 
+// A tile is wide enough for its date.
 const TILE_SIZE = 80
+const LARGE_TEXT_TILE_SIZE = 104
 
 // photos is newest first. The strip runs oldest to newest, like the pair and the charts, and opens at its end.
 export function PhotoStrip ({ photos, selectedPhotos, onPick }) {
   const styles = useStyles()
+  const tileSize = useIsLargeText() ? LARGE_TEXT_TILE_SIZE : TILE_SIZE
 
   function renderItem ({ item: photo }) {
     const isSelected = selectedPhotos.includes(photo)
@@ -28,7 +32,7 @@ export function PhotoStrip ({ photos, selectedPhotos, onPick }) {
         onPress={() => onPick(photo)}
         style={styles.tile}
       >
-        <MediaThumbnail media={photo.media} size={TILE_SIZE} label={formatCalendarDate(photo.date, 'd MMM yy')}>
+        <MediaThumbnail media={photo.media} size={tileSize} label={formatCalendarDate(photo.date, 'd MMM yy')}>
           {isSelected && (
             <View style={[StyleSheet.absoluteFill, styles.selection]}>
               <Icon icon={Check} size={16} color='background' style={styles.tick} />
@@ -40,7 +44,7 @@ export function PhotoStrip ({ photos, selectedPhotos, onPick }) {
   }
 
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, { height: tileSize }]}>
       <FlashList
         horizontal
         data={photos.toReversed()}
@@ -55,7 +59,7 @@ export function PhotoStrip ({ photos, selectedPhotos, onPick }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { height: TILE_SIZE, marginHorizontal: -PAGE_PADDING },
+  strip: { marginHorizontal: -PAGE_PADDING },
   content: { paddingLeft: PAGE_PADDING, paddingRight: PAGE_PADDING - SPACING.sm },
   tile: { marginRight: SPACING.sm },
   selection: { alignItems: 'flex-end', borderWidth: 2, borderColor: colors.text },

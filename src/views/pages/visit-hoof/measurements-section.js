@@ -9,10 +9,12 @@ import { formatAngle, formatToeLength } from '#shared/measurements.js'
 import { SPACING } from '#styles/spacing.js'
 import { TextField } from '#views/components/text-field.js'
 import { SaveFailureBanner } from '#views/components/visits/save-failure-banner.js'
+import { useIsLargeText } from '#views/hooks/use-is-large-text.js'
 
 // fields is the result of useMeasurementFields.
 export function MeasurementsSection ({ visit, horseVisits, hoofPosition, fields: { angle, toeLength } }) {
   const { toeLengthUnit } = useSelector(selectPreferences)
+  const isSideBySide = !useIsLargeText()
 
   function describeLastValue (property, formatValue) {
     const last = listMeasurements(listEarlierVisits(horseVisits, visit), hoofPosition, property).at(-1)
@@ -21,19 +23,19 @@ export function MeasurementsSection ({ visit, horseVisits, hoofPosition, fields:
 
   return (
     <>
-      <View style={styles.fields}>
+      <View style={[styles.fields, isSideBySide && styles.row]}>
         <TextField
           label='Dorsal angle'
           suffix='°'
           hint={describeLastValue('dorsalAngleDegrees', formatAngle)}
-          style={styles.field}
+          style={isSideBySide && styles.column}
           {...angle.inputProps}
         />
         <TextField
           label='Toe length'
           suffix={toeLengthUnit}
           hint={describeLastValue('toeLengthMm', formatToeLength)}
-          style={styles.field}
+          style={isSideBySide && styles.column}
           {...toeLength.inputProps}
         />
       </View>
@@ -43,6 +45,7 @@ export function MeasurementsSection ({ visit, horseVisits, hoofPosition, fields:
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: SPACING.md, marginTop: SPACING.lg },
-  field: { flex: 1 }
+  fields: { gap: SPACING.md, marginTop: SPACING.lg },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 }
 })

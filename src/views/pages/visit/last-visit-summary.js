@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
     marginTop: SPACING.xs,
     marginBottom: -SPACING.md
   },
