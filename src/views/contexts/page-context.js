@@ -1,4 +1,5 @@
 import { createContext } from 'react'
 
-// { isTopPage, goBack, leaveGuardRef } of the enclosing page. The default serves screens outside the navigator.
+// { isTopPage, goBack, confirmLeave, leaveGuardRef } of the enclosing page. The default serves screens outside the
+// navigator.
 export const PageContext = createContext({ isTopPage: true })

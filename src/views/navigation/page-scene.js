@@ -22,12 +22,14 @@ export const PageScene = memo(function PageScene ({ entry, isTopPage, isInactive
     go: (delta) => dispatch({ type: 'close', sourceId, pageCount: -delta })
   }), [dispatch, openPath, sourceId])
 
+  const confirmLeave = useCallback(async () => !leaveGuardRef.current || leaveGuardRef.current(), [])
+
   const goBack = useCallback(async () => {
-    if (!leaveGuardRef.current || await leaveGuardRef.current()) history.go(-1)
-  }, [history])
+    if (await confirmLeave()) history.go(-1)
+  }, [confirmLeave, history])
 
   const removePage = useCallback(() => dispatch({ type: 'remove', sourceId }), [dispatch, sourceId])
-  const page = useMemo(() => ({ isTopPage, goBack, leaveGuardRef }), [isTopPage, goBack])
+  const page = useMemo(() => ({ isTopPage, goBack, confirmLeave, leaveGuardRef }), [isTopPage, goBack, confirmLeave])
 
   // Android Back closes a page, returns from another tab to Today, and from Today leaves the app.
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { selectVisitAuditEntries } from '#core/records/selectors.js'
 import { editVisit } from '#core/visits/commands.js'
@@ -8,6 +8,19 @@ import { fillField, findHeading, flushUpdates, press } from '../../support/rende
 import { renderVisit } from './render-visit.js'
 
 const getNotesField = () => screen.getByLabelText('Notes')
+
+function waitUntilClosed () {
+  return waitFor(() => expect(screen.queryAllByLabelText('Notes', { includeHiddenElements: true })).toHaveLength(0))
+}
+
+// Returns a function that lets the write continue.
+function pauseNextWrite (database) {
+  const { setMany } = database
+  let resumeWrite
+  const resumed = new Promise((resolve) => { resumeWrite = resolve })
+  jest.spyOn(database, 'setMany').mockImplementationOnce((entries) => resumed.then(() => setMany(entries)))
+  return resumeWrite
+}
 
 async function renderFailedSave () {
   const app = await renderVisit({ isOnline: false })
@@ -19,17 +32,11 @@ async function renderFailedSave () {
 
 test('notes read as saved only once the write has finished', async () => {
   const { services, getVisit } = await renderVisit({ isOnline: false })
-  const database = services.openDatabase('clinch-user-1')
-  const { setMany } = database
-  let finishWrite
-  jest.spyOn(database, 'setMany').mockImplementationOnce(async (entries) => {
-    await new Promise((resolve) => { finishWrite = resolve })
-    return setMany.call(database, entries)
-  })
+  const resumeWrite = pauseNextWrite(services.openDatabase('clinch-user-1'))
 
   await fillField('Notes', 'Frog drier')
   expect(screen.queryByText('Saved')).toBeNull()
-  await flushUpdates(finishWrite)
+  await flushUpdates(resumeWrite)
   expect(screen.getByText('Saved')).toBeOnTheScreen()
   expect(getVisit().notes).toBe('Frog drier')
 })
@@ -62,6 +69,48 @@ test('leaving after a failed save asks first', async () => {
   await renderFailedSave()
   await press('Back')
   expect(await findHeading('Leave your notes unsaved?')).toBeOnTheScreen()
+})
+
+test('End visit after a failed save leaves the visit open when the farrier keeps editing', async () => {
+  const { database, getVisit } = await renderFailedSave()
+  database.writeError = null
+  await press('End visit')
+  await press('Keep editing')
+  expect(getVisit().endedAt).toBeNull()
+})
+
+test('returning to the horse after a failed save asks first', async () => {
+  const { services } = await renderVisit({ path: '/horses/horse-1', isOnline: false })
+  await press('Continue visit')
+  services.openDatabase('clinch-user-1').writeError = new Error('Disk full')
+  await fillField('Notes', 'Frog drier')
+  await press('All of Bramble’s visits')
+  expect(screen.getByRole('heading', { name: 'Leave your notes unsaved?' })).toBeOnTheScreen()
+})
+
+test('a save that fails after the page has closed can be retried', async () => {
+  const { services, getVisit } = await renderVisit({ isOnline: false })
+  const database = services.openDatabase('clinch-user-1')
+  const resumeWrite = pauseNextWrite(database)
+  await fillField('Notes', 'Frog drier')
+  await press('Back')
+  await waitUntilClosed()
+
+  database.writeError = new Error('Disk full')
+  await flushUpdates(resumeWrite)
+  database.writeError = null
+  await press('Try again')
+  expect(getVisit().notes).toBe('Frog drier')
+})
+
+test('notes that the farrier discards are not stored', async () => {
+  const { database, getVisit } = await renderFailedSave()
+  database.writeError = null
+  await press('Back')
+  await press('Discard')
+  await waitUntilClosed()
+  await flushUpdates()
+  expect(getVisit().notes).toBe('')
 })
 
 test('a counter shows near the limit', async () => {

@@ -78,6 +78,13 @@ test('Undo is withdrawn once the visit records anything', async () => {
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull()
 })
 
+test('Undo is withdrawn once notes are typed', async () => {
+  await renderPickHorse()
+  await press(/Bramble/)
+  await fillField('Notes', 'F')
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull()
+})
+
 test('starting a visit offers to end another that is open', async () => {
   const { select } = await renderPickHorse({ visits: [pepperVisit] })
   await press(/Bramble/)

@@ -16,6 +16,7 @@ import { HoofSwitcher } from '#views/components/visits/hoof-switcher.js'
 import { buildTimelineItems } from '#views/components/visits/timeline-items.js'
 import { useHorseMedia, useIsHorseLoaded } from '#views/components/visits/use-horse-history.js'
 import { useStartVisit } from '#views/components/visits/use-start-visit.js'
+import { useTopPageSelector } from '#views/hooks/use-top-page-selector.js'
 import { PageLayout } from '#views/layouts/page-layout.js'
 import { MissingRecordPage } from '#views/pages/missing-record/missing-record-page.js'
 import { buildPath, PATHS } from '#views/paths.js'
@@ -45,7 +46,7 @@ export function HoofHistoryPage () {
 function HoofHistory ({ horse, hoofPosition }) {
   const openVisit = useStartVisit()
   const areVisitsLoaded = useIsHorseLoaded(horse.id)
-  const visits = useSelector((state) => selectHorseTimeline(state, horse.id))
+  const visits = useTopPageSelector((state) => selectHorseTimeline(state, horse.id))
   const horseMedia = useHorseMedia(horse.id)
   const isMediaLoaded = useSelector((state) => selectIsHorseMediaLoaded(state, horse.id))
   const photos = useMemo(() => listHoofPhotos(visits, horseMedia, hoofPosition), [hoofPosition, horseMedia, visits])

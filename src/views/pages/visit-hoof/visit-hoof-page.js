@@ -43,9 +43,12 @@ function HoofEditor ({ visit, horse, hoofPosition }) {
   const saveChanges = useEditVisit(visit)
   const horseVisits = useSelector((state) => selectHorseTimeline(state, visit.horseId))
   const fields = useMeasurementFields(visit, hoofPosition)
-  const hasUnsavedText = fields.angle.hasUnsavedText || fields.toeLength.hasUnsavedText
+  const unsavedFields = Object.values(fields).filter((field) => field.hasUnsavedText)
+  const hasUnsavedText = unsavedFields.length > 0
   const { conditionIds } = getHoof(visit, hoofPosition)
-  useLeaveGuard(hasUnsavedText, { title: 'Discard this measurement?' })
+  useLeaveGuard(hasUnsavedText, {
+    title: 'Discard this measurement?', onDiscard: () => unsavedFields.forEach((field) => field.discardDraft())
+  })
 
   // Dismissing the keyboard reveals the error of a measurement that keeps the farrier on this hoof.
   function switchHoof (nextPosition) {

@@ -6,7 +6,7 @@ import { SaveFailureBanner } from '#views/components/visits/save-failure-banner.
 import { useTypedField } from '#views/components/visits/use-typed-field.js'
 import { useLeaveGuard } from '#views/hooks/use-leave-guard.js'
 
-import { useVisitNotes } from './visit-notes.js'
+import { useLiveVisit } from './live-visit.js'
 
 const COUNTER_THRESHOLD = 500
 const STATUS_LABELS = { saving: 'Saving…', saved: 'Saved', failed: 'Not saved' }
@@ -21,10 +21,13 @@ function parseNotes (text) {
 }
 
 export function NotesSection ({ visit }) {
-  const notes = useTypedField({ visit, field: 'notes', value: useVisitNotes(visit), parseText: parseNotes })
-  const { text, error, status, hasUnsavedText, changeText, endTyping } = notes
+  const storedNotes = useLiveVisit(visit, ({ notes }) => notes)
+  const notes = useTypedField({ visit, field: 'notes', value: storedNotes, parseText: parseNotes })
+  const { text, error, status, hasUnsavedText, changeText, endTyping, discardDraft } = notes
   const remainingCount = MAX_NOTES_LENGTH - text.length
-  useLeaveGuard(hasUnsavedText, { title: 'Leave your notes unsaved?', message: 'Some haven’t been saved.' })
+  useLeaveGuard(hasUnsavedText, {
+    title: 'Leave your notes unsaved?', message: 'Some haven’t been saved.', onDiscard: discardDraft
+  })
 
   return (
     <>

@@ -8,7 +8,7 @@ import { Banner } from '#views/components/banner.js'
 import { useCommand } from '#views/hooks/use-command.js'
 import { useToast } from '#views/hooks/use-toast.js'
 
-import { useIsNewVisit } from './use-visit-toasts.js'
+import { useIsNewVisit } from './use-is-new-visit.js'
 
 // On a visit that has just started, offers to end one that the farrier left open.
 export function OtherOpenVisitBanner ({ visit, now }) {

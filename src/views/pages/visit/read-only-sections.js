@@ -13,12 +13,13 @@ import { Tag } from '#views/components/tag.js'
 import { TagList } from '#views/components/tag-list.js'
 import { Text } from '#views/components/text.js'
 
-import { useVisitNotes } from './visit-notes.js'
+import { useLiveVisit } from './live-visit.js'
 
 // Another farrier's visit, as text with no controls. Empty fields are omitted.
 export function ReadOnlySections ({ visit }) {
   const { toeLengthUnit } = useSelector(selectPreferences)
-  const notes = useVisitNotes(visit)
+  const notes = useLiveVisit(visit, (liveVisit) => liveVisit.notes)
+  const isEmpty = useLiveVisit(visit, isVisitEmpty)
   const conditions = listVisitConditions(visit)
   const hooves = HOOF_POSITIONS
     .map((position) => ({ position, description: describeHoof(visit, position, toeLengthUnit) }))
@@ -26,7 +27,7 @@ export function ReadOnlySections ({ visit }) {
 
   return (
     <>
-      {isVisitEmpty(visit) && <Text color='textSecondary' style={styles.empty}>Nothing has been recorded.</Text>}
+      {isEmpty && <Text color='textSecondary' style={styles.empty}>Nothing has been recorded.</Text>}
       <TextSection label='Work' text={describeWork(visit)} />
       <VisitMediaSection visit={visit} />
       {conditions.length > 0 && (

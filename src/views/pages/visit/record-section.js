@@ -18,14 +18,21 @@ import { useEditVisit } from '#views/components/visits/use-edit-visit.js'
 import { buildVisitPath } from '#views/components/visits/visit-paths.js'
 import { useCommand } from '#views/hooks/use-command.js'
 import { useConfirm } from '#views/hooks/use-confirm.js'
+import { useConfirmLeave } from '#views/hooks/use-confirm-leave.js'
 import { useToast } from '#views/hooks/use-toast.js'
 import { buildPath, PATHS } from '#views/paths.js'
 
 // The visit as a record: its author, date, edit history, sharing and deletion.
 export function RecordSection ({ visit, horse, sharePath }) {
   const navigate = useNavigate()
+  const confirmLeave = useConfirmLeave()
   const isOwnVisit = useIsOwnRecord(visit)
   const getLinkProps = (path) => ({ hasChevron: true, onPress: () => navigate(path) })
+
+  // This closes the visit when it was opened from the horse.
+  async function openHorse () {
+    if (await confirmLeave()) navigate(buildPath(PATHS.horse, { horseId: horse.id }))
+  }
 
   return (
     <>
@@ -37,7 +44,8 @@ export function RecordSection ({ visit, horse, sharePath }) {
         icon={Rows3}
         title={`All of ${horse.name}’s visits`}
         hasDivider={isOwnVisit}
-        {...getLinkProps(buildPath(PATHS.horse, { horseId: horse.id }))}
+        hasChevron
+        onPress={openHorse}
       />
       {isOwnVisit && <DeleteRow visit={visit} />}
     </>

@@ -22,16 +22,17 @@ import { PageLayout } from '#views/layouts/page-layout.js'
 
 import { HoovesSection } from './hooves-section.js'
 import { LastVisitSummary } from './last-visit-summary.js'
+import { isSameApartFromNotes } from './live-visit.js'
 import { NotesSection } from './notes-section.js'
 import { OtherOpenVisitBanner } from './other-open-visit-banner.js'
 import { ReadOnlySections } from './read-only-sections.js'
 import { RecordSection } from './record-section.js'
 import { SoundnessSection } from './soundness-section.js'
+import { StartToast } from './start-toast.js'
 import { SymptomsSection } from './symptoms-section.js'
 import { TagsSection } from './tags-section.js'
+import { useEndVisit } from './use-end-visit.js'
 import { useSharePath } from './use-share-path.js'
-import { useEndVisit, useStartToast } from './use-visit-toasts.js'
-import { isSameApartFromNotes } from './visit-notes.js'
 import { VisitStatus } from './visit-status.js'
 import { WorkSection } from './work-section.js'
 
@@ -47,7 +48,6 @@ function VisitView ({ visit, horse }) {
   const isOwnVisit = useIsOwnRecord(visit)
   const isOpen = getVisitStatus(visit, now) === 'open'
   const isInProgress = isOpen && isOwnVisit
-  useStartToast(visit)
 
   const openShare = () => navigate(sharePath)
   const headerRight = isInProgress
@@ -62,6 +62,7 @@ function VisitView ({ visit, horse }) {
       footer={isOwnVisit && <CaptureBar visit={visit} />}
       contentStyle={styles.content}
     >
+      <StartToast visit={visit} />
       {/* The banners scroll, because long handling notes would otherwise fill a small screen. */}
       <View style={styles.banners}>
         {isOpen && horse.handlingNotes !== null && <Banner>{horse.handlingNotes}</Banner>}

@@ -7,8 +7,11 @@ import { Tag } from '#views/components/tag.js'
 import { TagList } from '#views/components/tag-list.js'
 import { Text } from '#views/components/text.js'
 
+import { useLiveVisit } from './live-visit.js'
+
 // When the visit was recorded, and whether it changed afterwards. An open visit has its start time in the header.
 export function VisitStatus ({ visit, now }) {
+  const isEditedLater = useLiveVisit(visit, isVisitEditedLater)
   const isClosed = getVisitStatus(visit, now) === 'closed'
   const lateWriteUp = describeLateWriteUp(visit)
   if (!isClosed && !lateWriteUp) return null
@@ -20,7 +23,7 @@ export function VisitStatus ({ visit, now }) {
         <TagList>
           <Tag variant='filled' label={describeStoredTimes(visit)} />
           {isVisitClosedAutomatically(visit, now) && <Tag variant='filled' label='Closed automatically' />}
-          {isVisitEditedLater(visit) && <Tag variant='filled' label='Edited later' />}
+          {isEditedLater && <Tag variant='filled' label='Edited later' />}
         </TagList>
       )}
     </View>
