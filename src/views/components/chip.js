@@ -5,6 +5,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '#styles/spacing.js'
 import { createThemedStyles } from '#styles/theme.js'
 
 import { Icon } from './icon.js'
+import { SelectionFill } from './selection-fill.js'
 import { Text } from './text.js'
 import { Touchable } from './touchable.js'
 
@@ -24,6 +25,7 @@ export function Chip ({ label, isSelected, isFilled = isSelected, icon, trailing
     >
       {({ pressed }) => (
         <View style={[styles.chip, pressed && styles.pressed, isFilled && styles.filled]}>
+          <SelectionFill isSelected={isFilled} />
           {leadingIcon && <Icon icon={leadingIcon} size={16} color={color} />}
           <Text variant={isFilled ? 'monoStrong' : 'mono'} color={color} style={styles.label}>{label}</Text>
           {trailingIcon && <Icon icon={trailingIcon} size={14} color={color} />}
@@ -48,6 +50,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border
   },
   pressed: { backgroundColor: colors.surfaceMuted },
-  filled: { backgroundColor: colors.text, borderColor: colors.text },
+  filled: { borderColor: colors.text },
   label: { flexShrink: 1 }
 }))

@@ -2,8 +2,9 @@ import { View } from 'react-native'
 
 import { MIN_TOUCH_SIZE, SPACING } from '#styles/spacing.js'
 import { createThemedStyles } from '#styles/theme.js'
-import { MAX_COMPACT_FONT_SCALE } from '#styles/typography.js'
+import { useMaxColumnFontScale } from '#views/hooks/use-max-column-font-scale.js'
 
+import { SelectionFill } from './selection-fill.js'
 import { Text } from './text.js'
 import { Touchable } from './touchable.js'
 
@@ -18,6 +19,7 @@ function getRelativeWidth ({ label, isWide }) {
 // options is [{ value, label, 'aria-label'?, isWide? }].
 export function Segmented ({ label, options, value, onChange, isDisabled, style }) {
   const styles = useStyles()
+  const maxFontScale = useMaxColumnFontScale()
 
   return (
     <View role='radiogroup' aria-label={label} style={[styles.group, style]}>
@@ -35,10 +37,11 @@ export function Segmented ({ label, options, value, onChange, isDisabled, style 
             onPress={() => onChange(option.value)}
             style={[styles.segment, { flexGrow }, index > 0 && styles.joined, isSelected && styles.selected]}
           >
+            <SelectionFill isSelected={isSelected} />
             <Text
               variant={isSelected ? 'monoStrong' : 'mono'}
               color={isSelected ? 'background' : 'text'}
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
               style={styles.label}
             >
               {option.label}
@@ -62,6 +65,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border
   },
   joined: { borderLeftWidth: 0 },
-  selected: { backgroundColor: colors.text, borderColor: colors.text },
+  selected: { borderColor: colors.text },
   label: { textAlign: 'center' }
 }))
