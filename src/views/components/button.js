@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native'
 
 import { MAIN_ACTION_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '#styles/spacing.js'
 import { createThemedStyles, useTheme } from '#styles/theme.js'
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '#styles/typography.js'
 
 import { Icon } from './icon.js'
 import { Text } from './text.js'
@@ -59,6 +60,7 @@ export function Button ({ label, onPress, icon, variant = 'primary', size, isBus
       <Text
         variant={variant === 'link' ? 'mono' : 'button'}
         color={color}
+        maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALE : MAX_COMPACT_FONT_SCALE}
         style={[styles.label, !isLarge && styles.mediumLabel, variant === 'link' && styles.linkLabel]}
       >
         {label}

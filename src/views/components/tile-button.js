@@ -1,6 +1,6 @@
 import { SPACING } from '#styles/spacing.js'
 import { createThemedStyles } from '#styles/theme.js'
-import { MAX_COMPACT_FONT_SCALE } from '#styles/typography.js'
+import { useMaxColumnFontScale } from '#views/hooks/use-max-column-font-scale.js'
 
 import { Icon } from './icon.js'
 import { Text } from './text.js'
@@ -14,6 +14,7 @@ function getContentColor ({ isPrimary, isSelected }) {
 // An icon over a label, for a row of equal tiles. Passing isSelected makes the tile one option of a radio group.
 export function TileButton ({ icon, label, isPrimary = false, isSelected, style, ...touchableProps }) {
   const styles = useStyles()
+  const maxFontScale = useMaxColumnFontScale()
   const color = getContentColor({ isPrimary, isSelected })
 
   return (
@@ -25,9 +26,7 @@ export function TileButton ({ icon, label, isPrimary = false, isSelected, style,
       {...touchableProps}
     >
       <Icon icon={icon} color={color} />
-      <Text variant='captionStrong' color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-        {label}
-      </Text>
+      <Text variant='captionStrong' color={color} numberOfLines={1} maxFontSizeMultiplier={maxFontScale}>{label}</Text>
     </Touchable>
   )
 }
