@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock'
 import Share from 'lucide-react-native/icons/share'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
@@ -76,8 +77,9 @@ function VisitView ({ visit, horse }) {
   )
 }
 
-// What a plain visit needs comes first; hooves and soundness are optional and follow it.
-function EditableSections ({ visit, isOpen }) {
+// What a plain visit needs comes first; hooves and soundness are optional and follow it. Memoised, so that a tick
+// of useNow does not interrupt typing.
+const EditableSections = memo(function EditableSections ({ visit, isOpen }) {
   const lastVisit = useSelector((state) => findLastVisit(selectHorseTimeline(state, visit.horseId), visit))
   const repeatableVisit = useSelector((state) => findRepeatableVisit(selectHorseTimeline(state, visit.horseId), visit))
 
@@ -93,7 +95,7 @@ function EditableSections ({ visit, isOpen }) {
       <SoundnessSection visit={visit} />
     </>
   )
-}
+})
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },
