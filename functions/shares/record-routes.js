@@ -1,14 +1,12 @@
 // The page, file index and media of a share whose reader is authorised. Each takes the scope that get-share.js builds.
 
-import { FieldValue } from 'firebase-admin/firestore'
-import { logger } from 'firebase-functions/logger'
-
 import { createMediaUrl, isVariantStored } from '../media/stored-files.js'
 import { formatLocalTime } from '../shared/local-time.js'
 import { buildReport } from '../shared/report/report-model.js'
 import { UNAVAILABLE_PAGE } from './pages/notice-pages.js'
 import { buildFileIndex, buildReportPage } from './pages/report-page.js'
 import { readReportSources, readSharedRecords } from './shared-records.js'
+import { countView, isNewView } from './view-count.js'
 
 // Resolves null when every record of the share has been deleted.
 async function loadReport (context, { share, horse }) {
@@ -17,19 +15,12 @@ async function loadReport (context, { share, horse }) {
   return buildReport(sources, { includeNotes: share.includeNotes, includeHistory: true, now: context.clock.now() })
 }
 
-// A lost count is not worth refusing the page for.
-function countView ({ firestore }, share) {
-  return firestore.collection('shares').doc(share.id)
-    .update({ viewCount: FieldValue.increment(1), syncedAt: FieldValue.serverTimestamp() })
-    .catch((error) => logger.warn('Counting a view failed', { shareId: share.id, reason: error.message }))
-}
-
 export async function handlePageRequest (context, scope) {
   const { request, sendPage, share, owner, sharePath } = scope
   const report = await loadReport(context, scope)
   if (!report) return sendPage(UNAVAILABLE_PAGE)
 
-  if (request.method === 'GET') await countView(context, share)
+  if (isNewView(request)) await countView(context, share)
   const facts = [
     { label: 'Shared by', value: owner.displayName },
     { label: 'Open until', value: formatLocalTime(share.expiresAt, 0, "d MMM yyyy, HH:mm 'UTC'") }

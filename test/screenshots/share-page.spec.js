@@ -6,7 +6,7 @@ import { SAMPLE_MEDIA_DIRECTORY, SCREENSHOT_DIRECTORY } from '../../dev/paths.js
 import { restartApp } from '../e2e/support/device.js'
 import { expect, test } from '../e2e/support/fixtures.js'
 import { findSamplePhoto, getButton } from '../e2e/support/media.js'
-import { addHorseWithThreeVisits, createLink, openLink } from '../e2e/support/shares.js'
+import { addHorseWithThreeVisits, createLink, openLink, saveShare } from '../e2e/support/shares.js'
 import { addBiscuit, WEEK_MS } from '../e2e/support/visits.js'
 import { captureScreen } from './support/capture-screen.js'
 import { LONG_HORSE_NAME } from './support/visit-records.js'
@@ -63,12 +63,24 @@ test('share page', async ({ account, openDevice, context }) => {
   await captureScreen(page, 'share-page-team-code-error')
 })
 
-test('share page with 200 visits', async ({ account, openDevice, context }) => {
+test('share page with 200 visits', async ({ account, page }) => {
   const horse = addBiscuit(account, { name: LONG_HORSE_NAME })
-  for (let index = 0; index < 200; index += 1) {
+  const visits = Array.from({ length: 200 }, (_, index) => (
     account.addVisit(horse, { startedAt: Date.now() - (index + 1) * 3 * WEEK_MS, workType: 'trim' })
-  }
-  const url = await createLink(await openDevice(account, { path: `/horses/${horse.id}/share` }))
+  ))
+  const { url } = await saveShare(account, { visits, media: [] })
 
-  await captureScreen(await openLink(context, `${url}?page=2`), 'share-page-overflow')
+  await page.goto(`${url}?page=2`)
+  await captureScreen(page, 'share-page-overflow')
+})
+
+test('share page after a server error', async ({ account, admin, page }) => {
+  const visit = account.addVisit(addBiscuit(account))
+  const { id, url } = await saveShare(account, { visits: [visit], media: [] })
+  // A malformed document makes the function throw.
+  await admin.firestore.doc(`shares/${id}`).update({ visitIds: null })
+
+  await page.goto(url)
+  await expect(page.getByRole('heading', { name: 'This page didn’t load' })).toBeVisible()
+  await captureScreen(page, 'share-page-error')
 })

@@ -4,6 +4,7 @@
 export const PAGE_SCRIPT = `
 const checkSection = document.querySelector('.check')
 const resultElement = checkSection.querySelector('.result')
+const printButton = document.querySelector('.print')
 
 function createElement (tagName, properties) {
   return Object.assign(document.createElement(tagName), properties)
@@ -25,12 +26,16 @@ async function fetchFileIndex () {
   return response.json()
 }
 
+// An item on this page is reached without loading another.
+function createItemLink ({ url, title }) {
+  const { hash } = new URL(url, location.href)
+  return createElement('a', { href: document.getElementById(hash.slice(1)) ? hash : url, textContent: title })
+}
+
 async function checkFile (file) {
   showResult('', 'Checking ' + file.name + '…')
   const [sha256, fileIndex] = await Promise.all([hashFile(file), fetchFileIndex()])
-  const links = fileIndex
-    .filter((entry) => entry.sha256 === sha256)
-    .map((entry) => createElement('a', { href: entry.url, textContent: entry.title }))
+  const links = fileIndex.filter((entry) => entry.sha256 === sha256).map(createItemLink)
   const hashElement = createElement('code', { textContent: sha256 })
   if (links.length > 0) return showResult('match', file.name + ' is an exact match for:', ...links, hashElement)
   const advice = 'Messaging apps shrink photos and videos, which changes them. Check the original file.'
@@ -54,10 +59,25 @@ for (const group of document.querySelectorAll('.speeds')) {
   }
 }
 
-document.querySelector('.print').addEventListener('click', () => print())
-addEventListener('beforeprint', () => {
+function expandPage () {
   for (const details of document.querySelectorAll('details')) details.open = true
   for (const image of document.images) image.loading = 'eager'
-})
+}
+
+// A lazy image that has not loaded would print as a blank.
+async function printPage () {
+  printButton.textContent = 'Loading pictures…'
+  expandPage()
+  await Promise.allSettled(Array.from(document.images, (image) => image.decode()))
+  printButton.textContent = 'Print'
+  print()
+}
+
+printButton?.addEventListener('click', printPage)
+addEventListener('beforeprint', expandPage)
 for (const element of document.querySelectorAll('[hidden]')) element.hidden = false
+if (printButton && location.hash === '#print') {
+  history.replaceState(null, '', location.search)
+  addEventListener('load', printPage)
+}
 `

@@ -64,7 +64,7 @@ function paginateSections (report, sharePath) {
 }
 
 function getPagePath (sharePath, pageIndex) {
-  return pageIndex === 0 ? sharePath : `${sharePath}?page=${pageIndex + 1}`
+  return `${sharePath}?page=${pageIndex + 1}`
 }
 
 function renderPageLinks (pages, pageIndex, sharePath) {
@@ -74,6 +74,14 @@ function renderPageLinks (pages, pageIndex, sharePath) {
 ${pageIndex > 0 && renderLink('Earlier', getPagePath(sharePath, pageIndex - 1))}
 ${pageIndex < pages.length - 1 && renderLink('Later', getPagePath(sharePath, pageIndex + 1))}
 ${renderLink('Show all', `${sharePath}?page=all`)}</p></div>`
+}
+
+// One page of several prints through the complete page, whose script prints it when the fragment is #print.
+function renderTools (sharePath, isComplete) {
+  const printControl = isComplete
+    ? html`<button class="link print">Print</button>`
+    : html`<a class="link" href="${sharePath}?page=all#print">Print</a>`
+  return html`<p class="tools" hidden><a class="link" href="#check">Check a file</a>${printControl}</p>`
 }
 
 function renderFileCheck (sharePath) {
@@ -93,8 +101,7 @@ export function buildReportPage ({ report, facts, sharePath, requestedPage }) {
   return {
     title: report.title,
     hasScript: true,
-    body: html`${renderReportHeading(report, facts)}
-<p class="tools" hidden><a class="link" href="#check">Check a file</a><button class="link print">Print</button></p>
+    body: html`${renderReportHeading(report, facts)}${renderTools(sharePath, pages.length === 1)}
 ${pageLinks}${pages[pageIndex].map(({ markup }) => markup)}
 ${pageLinks}${renderFileCheck(sharePath)}${renderEvidenceNote()}`
   }

@@ -1,5 +1,6 @@
 // Sample records and steps for the share and export tests and screenshots.
 
+import { randomUUID } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 
 import { expect } from '@playwright/test'
@@ -7,7 +8,10 @@ import { extractText } from 'unpdf'
 
 import { MINUTE_MS } from '#shared/limits.js'
 
+import { HOST, PORTS, PROJECT_ID } from '../../../dev/ports.js'
 import { SAMPLE_VIDEOS, SAMPLE_VOICE_NOTE } from '../../../dev/sample-media/sample-media.js'
+import { generateShareToken } from '../../../functions/shares/share-token.js'
+import { buildShare } from '../../support/share-builder.js'
 import { findSamplePhoto, getButton } from './media.js'
 import { addBiscuit } from './visits.js'
 
@@ -77,6 +81,23 @@ export async function createLink (page) {
   await getButton(page, 'Create link').click()
   await expect(page.getByRole('heading', { name: 'Your link is ready' })).toBeVisible()
   return page.evaluate(() => window.systemRequests.findLast(({ type }) => type === 'shareLink').url)
+}
+
+// Saves the account with a link to visits and media, without opening the app. Resolves the share.
+export async function saveShare (account, { visits, media }) {
+  const token = generateShareToken()
+  const share = account.addRecord('shares', buildShare({
+    id: randomUUID(),
+    ownerId: account.user.id,
+    token,
+    url: `http://${HOST}:${PORTS.functions}/${PROJECT_ID}/us-central1/getShare/${token}`,
+    horseId: visits[0].horseId,
+    visitIds: visits.map(({ id }) => id),
+    mediaIds: media.map(({ id }) => id),
+    createdAt: Date.now()
+  }))
+  await account.save()
+  return share
 }
 
 // Opens url in a browser profile that has never signed in.

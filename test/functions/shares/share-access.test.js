@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '#shared/limits.js'
 
 import { buildMedia, buildVisit } from '../../support/record-builders.js'
+import { captureLogs } from '../support/capture-logs.js'
 import { FARRIER, setUpShares, UNAVAILABLE_TEXT } from './share-support.js'
 
 const { backend, writeRecords, updateRecord, createShare, request } = setUpShares()
@@ -131,13 +132,53 @@ describe('responses', () => {
     expect(policy).toMatch(/^default-src 'none'; style-src 'sha256-[^' ]+'; script-src 'sha256-[^' ]+';/)
     expect(new Set(policy.match(/https?:[^ ;]+/g))).toEqual(new Set([backend.objectStore.origin]))
   })
+})
 
-  test('count page views only', async () => {
+describe('viewCount', () => {
+  const readViewCount = async (shareId) => (await backend.readDocument('shares', shareId)).viewCount
+
+  test('counts each opening of the link', async () => {
     const { id, token } = await createShare()
 
-    for (const path of [...listSharePaths(token), token, 'fonts/mono-400.woff2']) await request(path)
-    await request(token, { method: 'HEAD' })
+    await request(token)
+    await request(token)
 
-    expect(await backend.readDocument('shares', id)).toMatchObject({ viewCount: 2 })
+    expect(await readViewCount(id)).toBe(2)
+  })
+
+  test.each([
+    ['the file index', '/files', {}],
+    ['media', '/media/media-1/original', {}],
+    ['turning a page', '?page=2', {}],
+    ['a HEAD request', '', { method: 'HEAD' }],
+    ['WhatsApp’s link preview', '', { headers: { 'user-agent': 'WhatsApp/2.23.20.0 A' } }],
+    ['iMessage’s link preview', '', { headers: { 'user-agent': 'Safari/601.2.4 facebookexternalhit/1.1 Facebot' } }]
+  ])('ignores %s', async (_, suffix, options) => {
+    const { id, token } = await createShare()
+
+    await request(token + suffix, options)
+
+    expect(await readViewCount(id)).toBe(0)
+  })
+})
+
+describe('a server failure', () => {
+  const readLogs = captureLogs()
+  let token
+
+  beforeEach(async () => {
+    token = (await createShare()).token
+    await updateRecord('visits/visit-1', { receivedAt: null })
+  })
+
+  test('asks the reader to reload', async () => {
+    expect(await request(token)).toMatchObject({ status: 500, text: expect.stringContaining('Reload the page') })
+  })
+
+  test('is logged without the token', async () => {
+    await request(token)
+
+    expect(readLogs()).toContain('Share request failed')
+    expect(readLogs()).not.toContain(token)
   })
 })

@@ -110,6 +110,10 @@ describe('a share of 60 visits, one of them with 120 photos', () => {
     expect(shownIds).toEqual(media.map(({ id }) => id))
   })
 
+  test('links back to the first page by number, so that going back is not another view', async () => {
+    expect((await request(`${token}?page=2`)).text).toContain(`href="/${token}?page=1">Earlier`)
+  })
+
   test('indexes a file on a later page with a link to it', async () => {
     const { url } = JSON.parse((await request(`${token}/files`)).text).at(-1)
 
