@@ -5,7 +5,7 @@ import { logger } from 'firebase-functions/logger'
 
 import { DAY_MS } from '../shared/limits.js'
 import { FONT_DATA } from '../shared/report/font-data.js'
-import { getShareStatus } from '../shared/share-status.js'
+import { getShareStatus, hasOwnerLeftTeam } from '../shared/share-status.js'
 import { convertSnapshot, readDocument } from '../support/documents.js'
 import { buildEmailPage, ERROR_PAGE, UNAVAILABLE_PAGE } from './pages/notice-pages.js'
 import { createPageSender } from './pages/page-sender.js'
@@ -44,7 +44,7 @@ async function resolveToken (context, token) {
   if (!share || getShareStatus(share, context.clock.now()) !== 'active') return null
 
   const owner = await readDocument(context, 'users', share.ownerId)
-  if (!owner || (share.recipientType === 'team' && owner.teamId !== share.teamId)) return null
+  if (!owner || hasOwnerLeftTeam(share, owner)) return null
   const horse = await readShareableHorse(context, owner, share.horseId)
   return horse && { share, owner, horse }
 }

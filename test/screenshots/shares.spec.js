@@ -76,8 +76,8 @@ test('shared links', async ({ account, openDevice }) => {
   await expect(getHeading(page, 'No links yet')).toBeVisible()
   await captureScreen(page, 'shares-empty')
 
-  addShare(account, 1, { viewCount: 3, includeNotes: true })
-  addShare(account, 2, { horseName: LONG_HORSE_NAME, recipientType: 'client' })
+  addShare(account, 1, { horseId: addBiscuit(account).id, viewCount: 3, includeNotes: true })
+  addShare(account, 2, { horseId: 'deleted-horse', horseName: LONG_HORSE_NAME, recipientType: 'client' })
   addShare(account, 3, { horseName: 'Monty', recipientType: 'team', expiresAt: Date.now() - DAY_MS, viewCount: 1 })
   addShare(account, 4, { horseName: 'Pepper', revokedAt: Date.now() - WEEK_MS })
   await account.save()

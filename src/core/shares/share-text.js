@@ -2,7 +2,7 @@
 
 import { formatCount } from '#shared/format-count.js'
 import { formatLocalTime } from '#shared/local-time.js'
-import { getShareStatus } from '#shared/share-status.js'
+import { getShareStatus, hasOwnerLeftTeam } from '#shared/share-status.js'
 import { joinParts } from '#shared/visit-text.js'
 
 const EXPIRY_PATTERNS = { active: "'Until' d MMM", expired: "'Expired' d MMM yyyy", revoked: "'Revoked' d MMM yyyy" }
@@ -20,6 +20,12 @@ export function describeShareContents ({ visitIds, mediaIds, includeNotes }) {
 export function describeShareExpiry (share, now, utcOffsetMinutes) {
   const pattern = EXPIRY_PATTERNS[getShareStatus(share, now)]
   return formatLocalTime(share.revokedAt ?? share.expiresAt, utcOffsetMinutes, pattern)
+}
+
+// Why the server refuses an active link, or null. horse is undefined when it is deleted or no longer shared.
+export function describeShareProblem (share, { horse, user }) {
+  if (!horse) return 'Doesn’t open: this horse has been deleted, or is no longer shared with you.'
+  return hasOwnerLeftTeam(share, user) ? 'Doesn’t open: you’re no longer in that team.' : null
 }
 
 export function describeShareViews ({ viewCount }) {

@@ -2,12 +2,13 @@ import { screen } from '@testing-library/react-native'
 
 import { DAY_MS } from '#shared/limits.js'
 
-import { buildShare } from '../../support/share-builder.js'
-import { DEFAULT_TIME } from '../../support/record-builders.js'
+import { buildClient, buildHorse, DEFAULT_TIME } from '../../support/record-builders.js'
 import { findHeading, press, renderApp } from '../../support/render-app.js'
+import { buildShare } from '../../support/share-builder.js'
 
-function renderShares (shares, options) {
-  return renderApp({ path: '/settings/shares', records: { shares }, shareSheet: { shareLink: jest.fn() }, ...options })
+function renderShares (shares, { horse = buildHorse(), ...options } = {}) {
+  const records = { clients: [buildClient()], horses: [horse], shares }
+  return renderApp({ path: '/settings/shares', records, shareSheet: { shareLink: jest.fn() }, ...options })
 }
 
 async function revokeLink () {
@@ -41,6 +42,19 @@ test('offers no action on an expired link', async () => {
 
   expect(await screen.findByText('Expired 11 Jan 2027 · Not opened')).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: /link for Bramble/ })).toBeNull()
+})
+
+test('explains, in place of Send again, that a deleted horse’s link does not open', async () => {
+  await renderShares([buildShare()], { horse: buildHorse({ deletedAt: DEFAULT_TIME }) })
+
+  expect(await screen.findByText(/^Doesn’t open: this horse has been deleted/)).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: /^Send again/ })).toBeNull()
+})
+
+test('explains that a former team’s link does not open', async () => {
+  await renderShares([buildShare({ recipientType: 'team', teamId: 'team-1' })])
+
+  expect(await screen.findByText('Doesn’t open: you’re no longer in that team.')).toBeOnTheScreen()
 })
 
 test('shows a link as revoked once the server has revoked it', async () => {

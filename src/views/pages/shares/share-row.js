@@ -1,7 +1,12 @@
 import Share from 'lucide-react-native/icons/share'
 import { View } from 'react-native'
+import { useSelector } from 'react-redux'
 
-import { describeShareContents, describeShareExpiry, describeShareViews } from '#core/shares/share-text.js'
+import { selectUser } from '#core/auth/selectors.js'
+import { selectHorseById } from '#core/records/selectors.js'
+import {
+  describeShareContents, describeShareExpiry, describeShareProblem, describeShareViews
+} from '#core/shares/share-text.js'
 import { RECIPIENT_LABELS } from '#shared/share-schemas.js'
 import { getShareStatus } from '#shared/share-status.js'
 import { describeDateRange } from '#shared/visit-order.js'
@@ -16,6 +21,9 @@ export function ShareRow ({ share, now, onSend, onRevoke }) {
   const styles = useStyles()
   const { clock } = useServices()
   const isActive = getShareStatus(share, now) === 'active'
+  const problem = useSelector((state) => (
+    describeShareProblem(share, { horse: selectHorseById(state, share.horseId), user: selectUser(state) })
+  ))
   const recipient = RECIPIENT_LABELS[share.recipientType]
   const subject = `${recipient.toLowerCase()} link for ${share.horseName}`
 
@@ -34,14 +42,17 @@ export function ShareRow ({ share, now, onSend, onRevoke }) {
       </Text>
       {isActive && (
         <View style={styles.actions}>
-          <Button
-            variant='secondary'
-            label='Send again'
-            aria-label={`Send again: ${subject}`}
-            icon={Share}
-            onPress={() => onSend(share)}
-            style={styles.send}
-          />
+          {problem && <Text variant='detailStrong' color='warning' style={styles.wide}>{problem}</Text>}
+          {!problem && (
+            <Button
+              variant='secondary'
+              label='Send again'
+              aria-label={`Send again: ${subject}`}
+              icon={Share}
+              onPress={() => onSend(share)}
+              style={styles.wide}
+            />
+          )}
           <Button variant='secondary' label='Revoke' aria-label={`Revoke ${subject}`} onPress={() => onRevoke(share)} />
         </View>
       )}
@@ -54,6 +65,6 @@ const useStyles = createThemedStyles((colors) => ({
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   name: { flex: 1 },
   status: { marginTop: SPACING.xs },
-  actions: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.md },
-  send: { flex: 1 }
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.md },
+  wide: { flex: 1 }
 }))
