@@ -81,6 +81,6 @@ test('export: unsent work is exported without signal', async ({ account, openDev
 
   const text = await readPdfText(page)
 
-  expect(text).toMatch(/Received Not sent yet SHA-256 [0-9a-f]{64}/)
+  expect(text).toMatch(/Received Not confirmed yet SHA-256 [0-9a-f]{64}/)
   await expect(getButton(page, 'Done')).toBeVisible()
 })

@@ -64,9 +64,10 @@ ${edits.length > 0 && renderEdits(edits, isHistoryOpen)}</article>`
 
 export function renderEvidenceNote () {
   return html`<aside class="about"><h2>${renderLabel('Reading this record')}</h2>
-<p><b>Times</b> are local to the visit and come from the farrier’s phone. <b>Received</b> is when the record reached
-Clinch’s server, by the server’s own clock. Neither a capture time nor a received time can be edited.</p>
+<p><b>Times</b> are local to the visit and come from the farrier’s phone. <b>Received</b> is when the record first
+reached Clinch’s server, by the server’s own clock. Neither a capture time nor a received time can be edited.</p>
 <p><b>SHA-256</b> is a fingerprint of a file, fixed when the file was saved. A copy with the same fingerprint has not
 been altered since. It does not prove what the picture shows, or when a library item was first taken.</p>
-<p><b>Added later</b> and <b>Edited later</b> mark what changed after the visit had closed.</p></aside>`
+<p><b>Added later</b> and <b>Edited later</b> mark what changed after the visit had closed.
+<b>Label edited later</b> means that the hoof or view was changed, and not the file.</p></aside>`
 }

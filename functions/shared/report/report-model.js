@@ -26,8 +26,9 @@ function formatUtcOffset (utcOffsetMinutes) {
   return `UTC${utcOffsetMinutes < 0 ? '−' : '+'}${Math.floor(minutes / 60)}${fraction}`
 }
 
+// The phone learns receivedAt by pulling, so null does not mean that the record is unsent.
 function describeReceipt (visit, { receivedAt }) {
-  return receivedAt === null ? 'Not sent yet' : formatVisitTime(visit, receivedAt, TIMESTAMP_PATTERN)
+  return receivedAt === null ? 'Not confirmed yet' : formatVisitTime(visit, receivedAt, TIMESTAMP_PATTERN)
 }
 
 function listPresentFacts (factsByLabel) {
@@ -49,6 +50,11 @@ function listHoofFacts (visit, toeLengthUnit) {
   })))
 }
 
+// Hoof and view are the only editable content of a media record.
+function isLabelEditedLater ({ fieldVersions }, visit) {
+  return isVisitEditedLater({ ...visit, fieldVersions })
+}
+
 function buildMediaItem (media, visit, transcript) {
   const transcriptText = getTranscriptText(transcript)
   return {
@@ -64,6 +70,7 @@ function buildMediaItem (media, visit, transcript) {
     marks: [
       media.addedLater && 'Added later',
       media.captureSource === 'library' && 'Added from library',
+      isLabelEditedLater(media, visit) && 'Label edited later',
       transcriptText && transcript.edited && 'Transcript edited'
     ].filter(Boolean),
     transcriptText

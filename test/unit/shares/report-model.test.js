@@ -69,6 +69,15 @@ test('marks media that was added later from the library', () => {
   expect(buildSection({ media }).mediaItems[0].marks).toEqual(['Added later', 'Added from library'])
 })
 
+test.each([
+  ['marks a photo that was relabelled after the visit closed', DEFAULT_TIME + DAY_MS, ['Label edited later']],
+  ['does not mark a photo that was relabelled during the visit', DEFAULT_TIME + 1, []]
+])('%s', (_, time, expectedMarks) => {
+  const media = [buildMedia({ fieldVersions: { hoofPosition: { time, deviceId: 'device-1' } } })]
+
+  expect(buildSection({ media }).mediaItems[0].marks).toEqual(expectedMarks)
+})
+
 test('shows an edited transcript, marked as edited', () => {
   const transcripts = { 'media-1': buildTranscript({ edited: true, editedText: 'Seedy toe' }) }
 
