@@ -6,8 +6,8 @@ export function getDateRangeError ({ type, startDate, endDate }) {
   return type === 'range' && endDate < startDate ? 'The end date is before the start date.' : null
 }
 
-// A former owner's visit starts unticked, unless the export is of that owner's records or rescues unsent work.
-export function isTickedByDefault ({ isFormerOwner }, { type, clientId }) {
+// A former owner's visit starts unchecked, unless the export is of that owner's records or rescues unsent work.
+export function isCheckedByDefault ({ isFormerOwner }, { type, clientId }) {
   return !isFormerOwner || type === 'unsent' || (type === 'range' && clientId !== null)
 }
 

@@ -5,16 +5,16 @@ import { readVisitDetails } from '#core/records/commands.js'
 import { pushRecords, syncNow } from '#core/sync/commands.js'
 import { shareInputSchema } from '#shared/share-schemas.js'
 
-import { getVisitSelection, isMediaTicked, listSelectedVisits } from './share-selection.js'
+import { getVisitSelection, isMediaChecked, listSelectedVisits } from './share-selection.js'
 
 // options is the output of shareOptionsSchema. Sends the selected records first, and resolves the new share.
 export const createShare = ({ horse, visits, selection, options }) => async (dispatch, getState, { callFunction }) => {
   const selectedVisitIds = listSelectedVisits(selection, visits).map(({ id }) => id)
   const details = await dispatch(readVisitDetails(selectedVisitIds))
   const mediaIds = selectedVisitIds.flatMap((visitId) => (
-    details[visitId].media.filter((media) => isMediaTicked(getVisitSelection(selection, visitId), media))
+    details[visitId].media.filter((media) => isMediaChecked(getVisitSelection(selection, visitId), media))
   )).map(({ id }) => id)
-  const visitIds = selectedVisitIds.filter((visitId) => getVisitSelection(selection, visitId).isVisitTicked)
+  const visitIds = selectedVisitIds.filter((visitId) => getVisitSelection(selection, visitId).isVisitChecked)
 
   const { data: input, error } = shareInputSchema.safeParse({ ...options, horseId: horse.id, visitIds, mediaIds })
   if (error) throw createUserError('invalid-argument', error.issues[0].message)

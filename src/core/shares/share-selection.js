@@ -1,15 +1,15 @@
-// What is ticked on Share create: a map from visit id to { isVisitTicked, mediaChoices }. mediaChoices holds only the
-// media that the user ticked or unticked one by one, so a selection is complete before any media has loaded.
+// What is checked on Share create: a map from visit id to { isVisitChecked, mediaChoices }. mediaChoices holds only the
+// media that the user checked or unchecked one by one, so a selection is complete before any media has loaded.
 
-const UNTICKED = { isVisitTicked: false, mediaChoices: {} }
+const UNCHECKED = { isVisitChecked: false, mediaChoices: {} }
 
 export function getVisitSelection (selection, visitId) {
-  return selection[visitId] ?? UNTICKED
+  return selection[visitId] ?? UNCHECKED
 }
 
 // A voice note is a note, so it does not follow its visit.
-export function isMediaTicked ({ isVisitTicked, mediaChoices }, media) {
-  return mediaChoices[media.id] ?? (isVisitTicked && media.kind !== 'audio')
+export function isMediaChecked ({ isVisitChecked, mediaChoices }, media) {
+  return mediaChoices[media.id] ?? (isVisitChecked && media.kind !== 'audio')
 }
 
 // Yard talk would travel with such a video.
@@ -18,38 +18,39 @@ export function mayHaveSound (media) {
 }
 
 // True, false, or 'mixed' when media is shared without its visit.
-export function getTickState ({ isVisitTicked, mediaChoices }) {
-  if (isVisitTicked) return true
+export function getCheckedState ({ isVisitChecked, mediaChoices }) {
+  if (isVisitChecked) return true
   return Object.values(mediaChoices).includes(true) ? 'mixed' : false
 }
 
-export function tickVisits (visits) {
-  return Object.fromEntries(visits.map(({ id }) => [id, { ...UNTICKED, isVisitTicked: true }]))
+export function buildFullSelection (visits) {
+  return Object.fromEntries(visits.map(({ id }) => [id, { ...UNCHECKED, isVisitChecked: true }]))
 }
 
-export function setVisitTicked (selection, visitId, isVisitTicked) {
-  return { ...selection, [visitId]: { ...UNTICKED, isVisitTicked } }
+export function setVisitChecked (selection, visitId, isVisitChecked) {
+  return { ...selection, [visitId]: { ...UNCHECKED, isVisitChecked } }
 }
 
-export function setMediaTicked (selection, media, isTicked) {
+export function setMediaChecked (selection, media, isChecked) {
   const visitSelection = getVisitSelection(selection, media.visitId)
-  const mediaChoices = { ...visitSelection.mediaChoices, [media.id]: isTicked }
+  const mediaChoices = { ...visitSelection.mediaChoices, [media.id]: isChecked }
   return { ...selection, [media.visitId]: { ...visitSelection, mediaChoices } }
 }
 
 // The media or visit that the screen was opened from, or else every visit made for the horse's current owner.
 export function createSelection ({ horse, visits, visitId, mediaId }) {
-  if (mediaId) return setMediaTicked({}, { id: mediaId, visitId }, true)
-  return tickVisits(visits.filter((visit) => visitId ? visit.id === visitId : !isFormerOwnerVisit(visit, horse)))
+  if (mediaId) return setMediaChecked({}, { id: mediaId, visitId }, true)
+  const isChecked = (visit) => visitId ? visit.id === visitId : !isFormerOwnerVisit(visit, horse)
+  return buildFullSelection(visits.filter(isChecked))
 }
 
 export function isFormerOwnerVisit (visit, horse) {
   return visit.clientId !== horse.clientId
 }
 
-// The visits that are ticked, or that have ticked media.
+// The visits that are checked, or that have checked media.
 export function listSelectedVisits (selection, visits) {
-  return visits.filter(({ id }) => getTickState(getVisitSelection(selection, id)))
+  return visits.filter(({ id }) => getCheckedState(getVisitSelection(selection, id)))
 }
 
 // The horse's owner may share any visit; a teammate only their own.

@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
+import { pushRecords } from '#core/sync/commands.js'
+import { startVisit } from '#core/visits/commands.js'
+
 import { createExportServices, listTemporaryUris, storeMediaFiles } from '../../support/export-services.js'
 import { buildClient, buildHorse, buildMedia, buildVisit } from '../../support/record-builders.js'
 import { findHeading, flushUpdates, press, renderApp } from '../../support/render-app.js'
@@ -38,6 +41,26 @@ test('hands the PDF to the share sheet without signal', async () => {
   expect(shareSheet.shareFile).toHaveBeenCalledWith(
     expect.objectContaining({ fileName: 'Bramble_2027-01-12.pdf', contentType: 'application/pdf' })
   )
+})
+
+test('prints the received time of a visit that was sent since the last pull', async () => {
+  const services = await createExportServices({
+    records: { clients: [buildClient()], horses: [buildHorse()] }, shareSheet: { shareFile: jest.fn() }
+  })
+  const { dispatch } = await renderApp({ path: '/settings', services })
+  await flushUpdates(async () => {
+    const { id } = await dispatch(startVisit(buildHorse()))
+    await dispatch(pushRecords([{ collection: 'visits', id }]))
+  })
+
+  await press(/^Export a PDF/)
+  await press(/^Horse:/)
+  await press(/^Bramble/, 'radio')
+  await press('Export PDF')
+
+  await findHeading('Your file is ready')
+  const [{ uri }] = services.shareSheet.shareFile.mock.lastCall
+  expect(String(services.files.contents.get(uri))).toContain('<dt>Received</dt><dd>12 Jan 2027')
 })
 
 test('starts a former owner’s visit unticked', async () => {

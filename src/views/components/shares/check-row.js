@@ -5,7 +5,7 @@ import { createThemedStyles } from '#styles/theme.js'
 import { Checkbox } from '#views/components/checkbox.js'
 import { Text } from '#views/components/text.js'
 
-// A visit or a media item to tick. trailing sits outside the checkbox; children go under the row.
+// A visit or a media item to check. trailing sits outside the checkbox; children go under the row.
 export function CheckRow ({
   title, subtitle, warning, leading, trailing, isChecked, onChange, isNested = false, hasDivider = false, children
 }) {

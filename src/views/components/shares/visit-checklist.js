@@ -1,4 +1,4 @@
-// A few visits to tick on the page itself, and the whole list in a sheet, so that the options below stay in reach.
+// A few visits to check on the page itself, and the whole list in a sheet, so that the options below stay in reach.
 
 import { Fragment, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -15,7 +15,9 @@ const PREVIEW_COUNT = 3
 
 // renderVisit(visit, hasDivider) returns a row. The visit with firstVisitId is always among those on the page.
 // getWarning(otherVisits) returns text about the visits that are only in the sheet, if there is any.
-export function VisitChecklist ({ visits, firstVisitId, isTicked, renderVisit, getWarning, onTickAll, onUntickAll }) {
+export function VisitChecklist ({
+  visits, firstVisitId, isChecked, renderVisit, getWarning, onCheckAll, onUncheckAll
+}) {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const firstIndex = visits.findIndex(({ id }) => id === firstVisitId)
   const startIndex = firstIndex < PREVIEW_COUNT ? 0 : firstIndex
@@ -27,8 +29,8 @@ export function VisitChecklist ({ visits, firstVisitId, isTicked, renderVisit, g
   const footer = (
     <>
       <View style={styles.actions}>
-        <Button variant='secondary' label='Tick all' onPress={onTickAll} style={styles.action} />
-        <Button variant='secondary' label='Untick all' onPress={onUntickAll} style={styles.action} />
+        <Button variant='secondary' label='Tick all' onPress={onCheckAll} style={styles.action} />
+        <Button variant='secondary' label='Untick all' onPress={onUncheckAll} style={styles.action} />
       </View>
       <Button label='Done' onPress={closeSheet} />
     </>
@@ -44,7 +46,7 @@ export function VisitChecklist ({ visits, firstVisitId, isTicked, renderVisit, g
       {otherVisits.length > 0 && (
         <ListRow
           title={formatCount(otherVisits.length, 'more visit')}
-          detail={`${otherVisits.filter(isTicked).length} ticked`}
+          detail={`${otherVisits.filter(isChecked).length} ticked`}
           hasChevron
           hasDivider={false}
           onPress={() => setIsSheetOpen(true)}
@@ -55,7 +57,7 @@ export function VisitChecklist ({ visits, firstVisitId, isTicked, renderVisit, g
       <Sheet
         isOpen={isSheetOpen}
         onClose={closeSheet}
-        title={`${formatCount(visits.filter(isTicked).length, 'visit')} ticked`}
+        title={`${formatCount(visits.filter(isChecked).length, 'visit')} ticked`}
         footer={footer}
         isScrollable={false}
       >

@@ -1,14 +1,15 @@
 import FileArchive from 'lucide-react-native/icons/file-archive'
 import FileText from 'lucide-react-native/icons/file-text'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { useSelector } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 import { useSearchParams } from 'react-router-native'
 
 import { exportPdf, exportZip } from '#core/export/commands.js'
-import { getDateRangeError, isTickedByDefault, listClientNames } from '#core/export/export-scope.js'
+import { getDateRangeError, isCheckedByDefault, listClientNames } from '#core/export/export-scope.js'
 import { selectExportEntries } from '#core/export/selectors.js'
 import { selectIsHistoryLoaded, selectIsHorseLoaded } from '#core/records/selectors.js'
+import { syncNow } from '#core/sync/commands.js'
 import { formatCount } from '#shared/format-count.js'
 import { addCalendarDays } from '#shared/local-time.js'
 import { SPACING } from '#styles/spacing.js'
@@ -49,6 +50,7 @@ function ClientSummary ({ clientNames }) {
 }
 
 export function ExportPage () {
+  const dispatch = useDispatch()
   const [searchParams] = useSearchParams()
   const today = useToday()
   const exportJob = useExportJob()
@@ -61,37 +63,42 @@ export function ExportPage () {
     clientId: null
   })
   const [options, setOptions] = useState({ format: 'pdf', includeNotes: true, includeHistory: false })
-  const [ticksByVisitId, setTicksByVisitId] = useState({})
+  const [choicesByVisitId, setChoicesByVisitId] = useState({})
   const isLoaded = useSelector((state) => (
     scope.type === 'horse' ? selectIsHorseLoaded(state, scope.horseId) : selectIsHistoryLoaded(state)
   ))
   const entries = useSelector((state) => isLoaded ? selectExportEntries(state, scope) : NO_ENTRIES)
 
+  // The PDF prints receivedAt, which only a pull brings to the phone.
+  useEffect(() => {
+    dispatch(syncNow())
+  }, [dispatch])
+
   if (exportJob.job) return <ExportJobPage title='Export' exportJob={exportJob} />
 
   const isScopeValid = scope.type === 'horse' ? scope.horseId !== null : !getDateRangeError(scope)
-  const isTicked = (entry) => ticksByVisitId[entry.id] ?? isTickedByDefault(entry, scope)
-  const tickedEntries = entries.filter(isTicked)
-  const clientNames = listClientNames(tickedEntries)
+  const isChecked = (entry) => choicesByVisitId[entry.id] ?? isCheckedByDefault(entry, scope)
+  const checkedEntries = entries.filter(isChecked)
+  const clientNames = listClientNames(checkedEntries)
   const { label, icon, createCommand } = FORMATS[options.format]
 
   function changeScope (changes) {
     setScope({ ...scope, ...changes })
-    setTicksByVisitId({})
+    setChoicesByVisitId({})
   }
 
-  function tickEntries (changedEntries, isChecked) {
-    setTicksByVisitId({ ...ticksByVisitId, ...Object.fromEntries(changedEntries.map(({ id }) => [id, isChecked])) })
+  function setEntriesChecked (changedEntries, value) {
+    setChoicesByVisitId({ ...choicesByVisitId, ...Object.fromEntries(changedEntries.map(({ id }) => [id, value])) })
   }
 
   function startExport () {
-    exportJob.start((controls) => createCommand({ ...options, ...controls, entries: tickedEntries }))
+    exportJob.start((controls) => createCommand({ ...options, ...controls, entries: checkedEntries }))
   }
 
   const footer = (
     <>
       {isScopeValid && isLoaded && <ClientSummary clientNames={clientNames} />}
-      <Button label={label} icon={icon} isDisabled={tickedEntries.length === 0} onPress={startExport} />
+      <Button label={label} icon={icon} isDisabled={checkedEntries.length === 0} onPress={startExport} />
     </>
   )
 
@@ -105,7 +112,7 @@ export function ExportPage () {
       <ScopeFields scope={scope} isUnsentOffered={isUnsentOffered} onChange={changeScope} />
       {isScopeValid && !isLoaded && <SkeletonRows rowCount={3} />}
       {isScopeValid && isLoaded && (
-        <ExportVisits scope={scope} entries={entries} isTicked={isTicked} onTick={tickEntries} />
+        <ExportVisits scope={scope} entries={entries} isChecked={isChecked} onCheck={setEntriesChecked} />
       )}
       {clientNames.length > MAX_FOOTER_NAME_COUNT && (
         <>

@@ -14,8 +14,8 @@ const EMPTY_MESSAGES = {
   unsent: 'There is nothing to export: every visit is backed up.'
 }
 
-// entries are those of selectExportEntries. onTick(entries, isTicked) ticks or unticks some of them.
-export function ExportVisits ({ scope, entries, isTicked, onTick }) {
+// entries are those of selectExportEntries. onCheck(entries, isChecked) checks or unchecks some of them.
+export function ExportVisits ({ scope, entries, isChecked, onCheck }) {
   if (entries.length === 0) {
     return <Banner tone='info' isInset style={styles.empty}>{EMPTY_MESSAGES[scope.type]}</Banner>
   }
@@ -29,8 +29,8 @@ export function ExportVisits ({ scope, entries, isTicked, onTick }) {
         title={isOneHorse ? date : horseName}
         subtitle={joinParts([isOneHorse ? describeWork(visit) : date, clientName])}
         warning={isFormerOwner && 'Former owner'}
-        isChecked={isTicked(entry)}
-        onChange={(isChecked) => onTick([entry], isChecked)}
+        isChecked={isChecked(entry)}
+        onChange={(value) => onCheck([entry], value)}
         hasDivider={hasDivider}
       />
     )
@@ -40,15 +40,15 @@ export function ExportVisits ({ scope, entries, isTicked, onTick }) {
     <>
       <SectionLabel
         label='Visits'
-        detail={`${entries.filter(isTicked).length} of ${entries.length}`}
+        detail={`${entries.filter(isChecked).length} of ${entries.length}`}
         style={styles.label}
       />
       <VisitChecklist
         visits={entries}
-        isTicked={isTicked}
+        isChecked={isChecked}
         renderVisit={renderVisit}
-        onTickAll={() => onTick(entries, true)}
-        onUntickAll={() => onTick(entries, false)}
+        onCheckAll={() => onCheck(entries, true)}
+        onUncheckAll={() => onCheck(entries, false)}
       />
     </>
   )

@@ -8,8 +8,8 @@ import { useSearchParams } from 'react-router-native'
 
 import { createShare } from '#core/shares/commands.js'
 import {
-  createSelection, getTickState, getVisitSelection, isFormerOwnerVisit, isMediaTicked, listSelectedVisits, mayHaveSound,
-  setMediaTicked, setVisitTicked, tickVisits
+  buildFullSelection, createSelection, getCheckedState, getVisitSelection, isFormerOwnerVisit, isMediaChecked,
+  listSelectedVisits, mayHaveSound, setMediaChecked, setVisitChecked
 } from '#core/shares/share-selection.js'
 import { selectIsOnline } from '#core/sync/selectors.js'
 import { formatCount } from '#shared/format-count.js'
@@ -60,7 +60,7 @@ export function ShareForm ({ horse, visits, layoutProps, onCreated }) {
     const visitIds = new Set(otherVisits.map(({ id }) => id))
     const videos = horseMedia.filter((media) => (
       mayHaveSound(media) && visitIds.has(media.visitId) &&
-      isMediaTicked(getVisitSelection(selection, media.visitId), media)
+      isMediaChecked(getVisitSelection(selection, media.visitId), media)
     ))
     return videos.length > 0 && `${formatCount(videos.length, 'video')} may have sound`
   }
@@ -73,8 +73,8 @@ export function ShareForm ({ horse, visits, layoutProps, onCreated }) {
       isExpanded={visit.id === expandedVisitId}
       hasDivider={hasDivider}
       onToggleExpanded={() => setExpandedVisitId(visit.id === expandedVisitId ? null : visit.id)}
-      onTickVisit={(isTicked) => changeSelection(setVisitTicked(selection, visit.id, isTicked))}
-      onTickMedia={(media, isTicked) => changeSelection(setMediaTicked(selection, media, isTicked))}
+      onCheckVisit={(isChecked) => changeSelection(setVisitChecked(selection, visit.id, isChecked))}
+      onCheckMedia={(media, isChecked) => changeSelection(setMediaChecked(selection, media, isChecked))}
     />
   )
 
@@ -96,11 +96,11 @@ export function ShareForm ({ horse, visits, layoutProps, onCreated }) {
       <VisitChecklist
         visits={visits}
         firstVisitId={visitId}
-        isTicked={(visit) => getTickState(getVisitSelection(selection, visit.id))}
+        isChecked={(visit) => getCheckedState(getVisitSelection(selection, visit.id))}
         renderVisit={renderVisit}
         getWarning={getSoundWarning}
-        onTickAll={() => changeSelection(tickVisits(visits))}
-        onUntickAll={() => changeSelection({})}
+        onCheckAll={() => changeSelection(buildFullSelection(visits))}
+        onUncheckAll={() => changeSelection({})}
       />
       <ShareOptions control={control} />
     </PageLayout>

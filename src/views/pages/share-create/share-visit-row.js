@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import { StyleSheet } from 'react-native'
 
-import { getTickState, isMediaTicked, mayHaveSound } from '#core/shares/share-selection.js'
+import { getCheckedState, isMediaChecked, mayHaveSound } from '#core/shares/share-selection.js'
 import { formatCalendarDate, getVisitDate } from '#shared/local-time.js'
 import { describeMedia, describeMediaCounts } from '#shared/media-text.js'
 import { describeWork, formatVisitTime, joinParts } from '#shared/visit-text.js'
@@ -14,32 +14,32 @@ import { CheckRow } from '#views/components/shares/check-row.js'
 
 const THUMBNAIL_SIZE = 44
 
-// An unticked visit lists what it holds; a ticked one lists what the link will hold.
-function describeVisit (visit, mediaList, tickedMedia, tickState) {
-  if (!tickState) return describeMediaCounts(mediaList) ?? describeWork(visit)
-  const untickedCount = mediaList.length - tickedMedia.length
-  const mediaText = describeMediaCounts(tickedMedia)
-  if (tickState === 'mixed') return `${mediaText} only`
-  return joinParts([mediaText ?? describeWork(visit), untickedCount > 0 && `${untickedCount}\u00a0left\u00a0out`])
+// An unchecked visit lists what it holds; a checked one lists what the link will hold.
+function describeVisit (visit, mediaList, checkedMedia, checkedState) {
+  if (!checkedState) return describeMediaCounts(mediaList) ?? describeWork(visit)
+  const uncheckedCount = mediaList.length - checkedMedia.length
+  const mediaText = describeMediaCounts(checkedMedia)
+  if (checkedState === 'mixed') return `${mediaText} only`
+  return joinParts([mediaText ?? describeWork(visit), uncheckedCount > 0 && `${uncheckedCount}\u00a0left\u00a0out`])
 }
 
 export function ShareVisitRow ({
-  visit, visitSelection, isFormerOwner, isExpanded, hasDivider, onToggleExpanded, onTickVisit, onTickMedia
+  visit, visitSelection, isFormerOwner, isExpanded, hasDivider, onToggleExpanded, onCheckVisit, onCheckMedia
 }) {
   const mediaList = useVisitMedia(visit.id).toReversed()
-  const tickedMedia = mediaList.filter((media) => isMediaTicked(visitSelection, media))
-  const tickState = getTickState(visitSelection)
+  const checkedMedia = mediaList.filter((media) => isMediaChecked(visitSelection, media))
+  const checkedState = getCheckedState(visitSelection)
   const coverMedia = mediaList.find(({ kind }) => kind !== 'audio')
   const date = formatCalendarDate(getVisitDate(visit))
 
   return (
     <CheckRow
       title={date}
-      subtitle={describeVisit(visit, mediaList, tickedMedia, tickState)}
-      warning={joinParts([isFormerOwner && 'Former owner', tickedMedia.some(mayHaveSound) && 'Video may have sound'])}
+      subtitle={describeVisit(visit, mediaList, checkedMedia, checkedState)}
+      warning={joinParts([isFormerOwner && 'Former owner', checkedMedia.some(mayHaveSound) && 'Video may have sound'])}
       leading={<MediaThumbnail media={coverMedia} size={THUMBNAIL_SIZE} />}
-      isChecked={tickState}
-      onChange={onTickVisit}
+      isChecked={checkedState}
+      onChange={onCheckVisit}
       hasDivider={hasDivider}
       trailing={mediaList.length > 0 && (
         <IconButton
@@ -59,8 +59,8 @@ export function ShareVisitRow ({
           subtitle={formatVisitTime(visit, media.capturedAt)}
           warning={mayHaveSound(media) && 'May have sound'}
           leading={<MediaThumbnail media={media} size={THUMBNAIL_SIZE} />}
-          isChecked={isMediaTicked(visitSelection, media)}
-          onChange={(isTicked) => onTickMedia(media, isTicked)}
+          isChecked={isMediaChecked(visitSelection, media)}
+          onChange={(isChecked) => onCheckMedia(media, isChecked)}
         />
       ))}
     </CheckRow>
