@@ -22,5 +22,5 @@ export const {
   createShare, revokeShare, getShare,
   createTeam, inviteMember, acceptInvite, declineInvite, cancelInvite, removeMember, leaveTeam,
   setHorseSharing, resumeSharingJobs, copyMemberName,
-  requestDeletion, deleteAccountData, purgeDeletedRecords
+  requestDeletion, getDeletionStatus, deleteAccountData, purgeDeletedRecords
 } = createFunctions({ firebaseApp: initializeApp(), config, mailer, objectStore, transcriber })

@@ -5,7 +5,7 @@ import { userSchema } from '#shared/record-schemas.js'
 import { ACCOUNT_KEY } from '../storage/group-keys.js'
 import { pullRequested } from '../sync/slice.js'
 import { selectAuthStatus } from './selectors.js'
-import { accountDeleted, startupRetried } from './slice.js'
+import { accountDeleted, signOutRequested, startupRetried } from './slice.js'
 
 const isSignedIn = (state) => selectAuthStatus(state) === 'signedIn'
 
@@ -31,6 +31,7 @@ export const setDisplayName = (input) => async (dispatch, getState, { getSession
 
 // Removes the local copy, unless it holds unsent work: that is kept for the account's next sign-in.
 export const signOut = () => async (dispatch, getState, { auth, waitForState }) => {
+  dispatch(signOutRequested())
   await auth.signOut()
   await waitForState((state) => !isSignedIn(state))
 }

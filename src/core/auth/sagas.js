@@ -8,7 +8,7 @@ import { recoverCapturesSaga } from '../media/sagas.js'
 import { preferencesChanged } from '../preferences/slice.js'
 import { maintainRecords } from '../records/sagas.js'
 import { runSync } from '../sync/sagas.js'
-import { closeSession, openSession } from './session.js'
+import { closeSession, detectAccountDeletion, openSession } from './session.js'
 import { accountDeleted, sessionEnded, sessionStarted, startupFailed, startupRetried } from './slice.js'
 
 const STARTUP_FAILED_MESSAGE = 'Clinch couldn’t open the records on this phone. Nothing has been removed.'
@@ -33,7 +33,8 @@ function * runSession ({ services, store, setSession, authChanges, userId, devic
     const backgroundWork = yield fork(runBackgroundWork, session)
     const { change } = yield race({ change: call(waitForOtherUser, authChanges, userId), erase: take(accountDeleted) })
     yield cancel(backgroundWork)
-    yield call(closeSession, session, { isAccountDeleted: change === undefined })
+    if (change?.userId === null) yield call(detectAccountDeletion, session)
+    yield call(closeSession, session)
     if (change === undefined) yield call(services.auth.signOut)
     return change?.userId ?? null
   } finally {

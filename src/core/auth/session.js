@@ -7,7 +7,8 @@ import { groupsChanged } from '../records/slice.js'
 import { ACCOUNT_KEY } from '../storage/group-keys.js'
 import { getDatabaseName, openLocalDatabase } from '../storage/local-database.js'
 import { fetchUser } from '../sync/sync-account.js'
-import { selectAccount } from './selectors.js'
+import { selectAccount, selectIsAccountDeleted } from './selectors.js'
+import { accountDeleted } from './slice.js'
 
 // A first sign-in reads the profile, which says whether to ask for a name. If that fails, the first sync fills it in.
 async function storeProfile (session) {
@@ -46,9 +47,16 @@ function hasUnsentWork (state) {
   return hasQueueEntries || hasUnsavedCaptures || Boolean(unsentDisplayName || damagedKeys)
 }
 
-export async function closeSession ({ database, files, getState, userId }, { isAccountDeleted }) {
+// An account that Auth rejected can no longer read its deletion request. Without a reply, the unsent work is kept.
+export async function detectAccountDeletion ({ callFunction, dispatch, getState, userId }) {
+  if (getState().auth.isSignOutRequested || !hasUnsentWork(getState())) return
+  const status = await callFunction('getDeletionStatus', { userId }).catch(() => null)
+  if (status?.isDeleted) dispatch(accountDeleted())
+}
+
+export async function closeSession ({ database, files, getState, userId }) {
   await database.close()
-  if (!isAccountDeleted && hasUnsentWork(getState())) return
+  if (!selectIsAccountDeleted(getState()) && hasUnsentWork(getState())) return
   await files.remove(files.getUri(getMediaDirectoryPath(userId)))
   await database.clear()
 }

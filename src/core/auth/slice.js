@@ -2,13 +2,16 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
-const initialState = { status: 'starting', userId: null, errorMessage: null, isAccountDeleted: false }
+const initialState = {
+  status: 'starting', userId: null, errorMessage: null, isSignOutRequested: false, isAccountDeleted: false
+}
 
 const authSlice = createSlice({
   name: 'auth',
   initialState,
   reducers: {
     sessionStarted: (state, { payload: userId }) => ({ ...initialState, status: 'signedIn', userId }),
+    signOutRequested: (state) => ({ ...state, isSignOutRequested: true }),
     sessionEnded: (state) => ({ ...state, status: 'signedOut', userId: null }),
     // The account's deletion was requested, so the session ends and its local data goes, unsent work included.
     accountDeleted: (state) => ({ ...state, isAccountDeleted: true }),
@@ -17,5 +20,7 @@ const authSlice = createSlice({
   }
 })
 
-export const { accountDeleted, sessionEnded, sessionStarted, startupFailed, startupRetried } = authSlice.actions
+export const {
+  accountDeleted, sessionEnded, sessionStarted, signOutRequested, startupFailed, startupRetried
+} = authSlice.actions
 export const authReducer = authSlice.reducer

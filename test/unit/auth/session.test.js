@@ -159,6 +159,18 @@ describe('account deletion', () => {
     expect(phone.server.listRecords('media')).toEqual([])
   })
 
+  test.each([true, false])('erases a phone that Auth rejects only if isDeleted is true: %s', async (isDeleted) => {
+    const phone = await startPhone({ functionHandlers: { getDeletionStatus: () => ({ isDeleted }) } })
+    jest.spyOn(phone.services.remoteDatabase, 'runTransaction').mockRejectedValue(new Error('Token expired'))
+    await phone.editVisit({ notes: 'Unsent' })
+
+    await phone.services.auth.signOut()
+    await runPendingWork()
+
+    expect(phone.select(selectAuthStatus)).toBe('signedOut')
+    expect(phone.database.rows.size === 0).toBe(isDeleted)
+  })
+
   test('is not assumed from a missing user document', async () => {
     const phone = await startPhone()
 
