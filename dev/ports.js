@@ -21,3 +21,5 @@ export const PORTS = {
   metro: 8081 + portOffset,
   preview: 5173 + portOffset
 }
+
+export const SHARE_BASE_URL = `http://${HOST}:${PORTS.functions}/${PROJECT_ID}/us-central1/getShare`

@@ -8,14 +8,14 @@ import { createSmtpMailer } from '../../functions/adapters/smtp-mailer.js'
 import { createWhisperTranscriber } from '../../functions/adapters/whisper-transcriber.js'
 import { createFunctions } from '../../functions/create-functions.js'
 import { createDirectoryObjectStore } from '../media-store/directory-object-store.js'
-import { HOST, PORTS, PROJECT_ID } from '../ports.js'
+import { HOST, PORTS, SHARE_BASE_URL } from '../ports.js'
 import { createFakeTranscriber } from './fake-transcriber.js'
 
 const config = {
   signInSecret: 'clinch-dev-sign-in-secret',
   // Every local device and browser test calls from one address.
   maxCodesPerCallerPerHour: 10000,
-  shareBaseUrl: `http://${HOST}:${PORTS.functions}/${PROJECT_ID}/us-central1/getShare`,
+  shareBaseUrl: SHARE_BASE_URL,
   smtpUrl: `smtp://${HOST}:${PORTS.smtp}`,
   mailFrom: 'Clinch <hello@clinch.test>',
   transcriptionUrl: process.env.TRANSCRIPTION_URL,

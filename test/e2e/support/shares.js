@@ -8,7 +8,7 @@ import { extractText } from 'unpdf'
 
 import { MINUTE_MS } from '#shared/limits.js'
 
-import { HOST, PORTS, PROJECT_ID } from '../../../dev/ports.js'
+import { SHARE_BASE_URL } from '../../../dev/ports.js'
 import { SAMPLE_VIDEOS, SAMPLE_VOICE_NOTE } from '../../../dev/sample-media/sample-media.js'
 import { generateShareToken } from '../../../functions/shares/share-token.js'
 import { buildShare } from '../../support/share-builder.js'
@@ -90,7 +90,7 @@ export async function saveShare (account, { visits, media }) {
     id: randomUUID(),
     ownerId: account.user.id,
     token,
-    url: `http://${HOST}:${PORTS.functions}/${PROJECT_ID}/us-central1/getShare/${token}`,
+    url: `${SHARE_BASE_URL}/${token}`,
     horseId: visits[0].horseId,
     visitIds: visits.map(({ id }) => id),
     mediaIds: media.map(({ id }) => id),
