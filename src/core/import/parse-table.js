@@ -9,6 +9,8 @@ import { ImportError } from './import-error.js'
 import { checkRowCount } from './import-limits.js'
 
 const DELIMITERS = [',', ';', '\t', '|']
+// fastMode splits the whole file into lines first, which delays refusing one that has too many.
+const PARSER_OPTIONS = { newline: '\n', fastMode: false }
 const HEADER_SEARCH_ROW_COUNT = 50
 const MAX_HEADING_LENGTH = 60
 const DITTO_MARK = /^(?:["”〃]|''|ditto|(?:same )?as above)$/i
@@ -33,7 +35,8 @@ function countKnownHeadings (cells) {
 function findHeader (text) {
   let header = { knownHeadingCount: 0 }
   for (const delimiter of DELIMITERS) {
-    Papa.parse(text, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT }).data.forEach((cells, index) => {
+    const { data } = Papa.parse(text, { ...PARSER_OPTIONS, delimiter, preview: HEADER_SEARCH_ROW_COUNT })
+    data.forEach((cells, index) => {
       const knownHeadingCount = countKnownHeadings(cells)
       if (knownHeadingCount > header.knownHeadingCount) {
         header = { knownHeadingCount, delimiter, rowNumber: index + 1, headings: cells.map(cleanCell) }
@@ -63,7 +66,7 @@ export function parseTable (text) {
     checkRowCount(rows.length)
   }
 
-  Papa.parse(text, { delimiter, newline: '\n', step: addRow })
+  Papa.parse(text, { ...PARSER_OPTIONS, delimiter, step: addRow })
   if (rows.length === 0) throw new ImportError('This file has headings but no rows under them.')
   return { columns, rows }
 }

@@ -24,8 +24,8 @@ function describeMatch (importedClient, storedClient, storedHorses) {
 
 function compareMatches (first, second) {
   return second.score - first.score ||
-    first.differenceCount - second.differenceCount ||
-    second.sharedHorseCount - first.sharedHorseCount
+    second.sharedHorseCount - first.sharedHorseCount ||
+    first.differenceCount - second.differenceCount
 }
 
 // Pairs each stored client with at most one imported namesake, best match first, so that row order does not matter.
