@@ -47,7 +47,7 @@ function ExportContents ({ records: { clients, horses, visits } }) {
       <SectionLabel label='Not in the zip' />
       <ListRow
         icon={Images}
-        title='Photos, videos and audio'
+        title='Photos, videos and voice notes'
         subtitle='Export them by horse or by date.'
         hasChevron
         hasDivider={false}

@@ -1,4 +1,4 @@
-// The tag and condition filters. A visit must have every value that is ticked.
+// The tag and condition filters. A visit must have every selected value.
 
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'

@@ -12,6 +12,7 @@ import { MediaThumbnail } from '#views/components/media/media-thumbnail.js'
 import { useVisitMedia } from '#views/components/media/use-visit-media.js'
 import { Text } from '#views/components/text.js'
 import { Touchable } from '#views/components/touchable.js'
+import { useIsLargeText } from '#views/hooks/use-is-large-text.js'
 import { buildPath, PATHS } from '#views/paths.js'
 
 const THUMBNAIL_SIZE = 56
@@ -31,6 +32,7 @@ function HighlightedText ({ segments, variant, ...textProps }) {
 export const SearchResult = memo(function SearchResult ({ entry, terms }) {
   const styles = useStyles()
   const navigate = useNavigate()
+  const isSideBySide = !useIsLargeText()
   const { visit, horse, clientName, yardName } = entry
   const coverMedia = useVisitMedia(visit.id).findLast(({ kind }) => kind !== 'audio')
   const { segments, isVoiceNote, hasYardMatch } = getExcerpt(entry, terms)
@@ -44,12 +46,12 @@ export const SearchResult = memo(function SearchResult ({ entry, terms }) {
     >
       <MediaThumbnail media={coverMedia} size={THUMBNAIL_SIZE} />
       <View style={styles.text}>
-        <View style={styles.heading}>
+        <View style={isSideBySide && styles.heading}>
           <HighlightedText
             segments={highlightText(horse.name, terms)}
             variant='name'
             numberOfLines={1}
-            style={styles.name}
+            style={isSideBySide && styles.name}
           />
           <Text variant='mono' color='textSecondary'>{formatCalendarDate(getVisitDate(visit))}</Text>
         </View>
