@@ -27,7 +27,7 @@ test('stores nothing before the farrier confirms', async () => {
   expect(select(selectClients)).toEqual([])
 })
 
-test('leaves out an unticked client', async () => {
+test('leaves out an unchecked client', async () => {
   const { select } = await openPreview(['Owner,Horse', 'Tom,Pepper', 'Dentist,'])
 
   await press(/Dentist/, 'checkbox')

@@ -9,14 +9,14 @@ import { Text } from '#views/components/text.js'
 
 const MAX_HORSE_NAME_COUNT = 6
 
-export function AdditionRow ({ addition: { client, storedClient, horses }, isTicked, onChange }) {
+export function AdditionRow ({ addition: { client, storedClient, horses }, isChecked, onChange }) {
   const styles = useStyles()
   const details = storedClient
     ? 'Already a client. These horses are new:'
     : joinParts([client.phone ?? client.email, client.location])
 
   return (
-    <Checkbox isChecked={isTicked} onChange={onChange} style={styles.row}>
+    <Checkbox isChecked={isChecked} onChange={onChange} style={styles.row}>
       <View style={styles.text}>
         <Text variant='name' numberOfLines={2}>{client.name}</Text>
         {Boolean(details) && <Text variant='detail' color='textSecondary' numberOfLines={2}>{details}</Text>}

@@ -29,13 +29,13 @@ function PreviewFooter ({ plan, onConfirm, onChooseAnother }) {
   if (plan.additions.length === 0) return <Button label='Choose another file' onPress={onChooseAnother} />
 
   const hasOpenQuestion = plan.dateQuestion !== null && plan.dateOrder === null
-  const summary = describeAdditions(plan.tickedAdditions) || 'Tick at least one client'
+  const summary = describeAdditions(plan.checkedAdditions) || 'Tick at least one client'
   return (
     <>
       <Text variant='mono' color='textSecondary'>{hasOpenQuestion ? 'Answer the date question first' : summary}</Text>
       <Button
         label='Add to Clinch'
-        isDisabled={hasOpenQuestion || plan.tickedAdditions.length === 0}
+        isDisabled={hasOpenQuestion || plan.checkedAdditions.length === 0}
         onPress={onConfirm}
       />
     </>
@@ -51,10 +51,10 @@ export function ImportPreview ({ fileName, source, onChooseAnother }) {
   const rowName = source.format === 'vcard' ? 'contact' : 'row'
 
   async function confirmImport () {
-    const { isDone } = await runCommand(importClients(plan.tickedAdditions))
+    const { isDone } = await runCommand(importClients(plan.checkedAdditions))
     if (!isDone) return
     navigate(PATHS.clients)
-    showToast({ message: `Added ${describeAdditions(plan.tickedAdditions)}.` })
+    showToast({ message: `Added ${describeAdditions(plan.checkedAdditions)}.` })
   }
 
   return (
@@ -71,8 +71,8 @@ export function ImportPreview ({ fileName, source, onChooseAnother }) {
         renderItem={({ item }) => (
           <AdditionRow
             addition={item}
-            isTicked={plan.isTicked(item)}
-            onChange={(isTicked) => plan.setTicked([item], isTicked)}
+            isChecked={plan.isChecked(item)}
+            onChange={(isChecked) => plan.setChecked([item], isChecked)}
           />
         )}
       />

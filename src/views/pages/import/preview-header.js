@@ -44,13 +44,13 @@ function OwnerQuestion ({ plan: { ownerQuestion, usesOwnerAbove, setUsesOwnerAbo
   )
 }
 
-function TickAll ({ plan: { additions, tickedAdditions, setTicked } }) {
-  const isChecked = tickedAdditions.length === additions.length || (tickedAdditions.length > 0 && 'mixed')
+function CheckAll ({ plan: { additions, checkedAdditions, setChecked } }) {
+  const checkedState = checkedAdditions.length === additions.length || (checkedAdditions.length > 0 && 'mixed')
 
   return (
     <>
-      <SectionLabel label='To add' detail={`${tickedAdditions.length} of ${additions.length}`} />
-      <Checkbox label='Everyone' isChecked={isChecked} onChange={(isTicked) => setTicked(additions, isTicked)}>
+      <SectionLabel label='To add' detail={`${checkedAdditions.length} of ${additions.length}`} />
+      <Checkbox label='Everyone' isChecked={checkedState} onChange={(isChecked) => setChecked(additions, isChecked)}>
         <Text variant='mono'>Everyone</Text>
       </Checkbox>
     </>
@@ -86,7 +86,7 @@ export function PreviewHeader ({ plan, rowName, onOpenSheet }) {
       {dateQuestion !== null && additions.length > 0 && (
         <DateQuestion question={dateQuestion} value={dateOrder} onChange={setDateOrder} />
       )}
-      {additions.length > 0 && <TickAll plan={plan} />}
+      {additions.length > 0 && <CheckAll plan={plan} />}
       {additions.length === 0 && <Text variant='header' style={styles.banner}>Nothing new to add</Text>}
     </View>
   )

@@ -5,14 +5,14 @@ import { parseSource } from '#core/import/parse-source.js'
 import { planImport } from '#core/import/plan-import.js'
 import { selectClients, selectHorses } from '#core/records/selectors.js'
 
-// What the file would add under the farrier's corrections: column meanings, answers and unticked clients.
+// What the file would add under the farrier's corrections: column meanings, answers and unchecked clients.
 export function useImportPlan (source) {
   const storedClients = useSelector(selectClients)
   const storedHorses = useSelector(selectHorses)
   const [columns, setColumns] = useState(source.columns ?? null)
   const [dateOrder, setDateOrder] = useState(null)
   const [usesOwnerAbove, setUsesOwnerAbove] = useState(false)
-  const [untickedRowNumbers, setUntickedRowNumbers] = useState(new Set())
+  const [uncheckedRowNumbers, setUncheckedRowNumbers] = useState(new Set())
 
   const { clients, errors, dateQuestion, ownerQuestion } = useMemo(
     () => parseSource({ ...source, columns }, { dateOrder, usesOwnerAbove }),
@@ -23,16 +23,16 @@ export function useImportPlan (source) {
     [clients, storedClients, storedHorses]
   )
 
-  function setTicked (changedAdditions, isTicked) {
-    const rowNumbers = new Set(untickedRowNumbers)
+  function setChecked (changedAdditions, isChecked) {
+    const rowNumbers = new Set(uncheckedRowNumbers)
     for (const { rowNumber } of changedAdditions) {
-      if (isTicked) rowNumbers.delete(rowNumber)
+      if (isChecked) rowNumbers.delete(rowNumber)
       else rowNumbers.add(rowNumber)
     }
-    setUntickedRowNumbers(rowNumbers)
+    setUncheckedRowNumbers(rowNumbers)
   }
 
-  const isTicked = (addition) => !untickedRowNumbers.has(addition.rowNumber)
+  const isChecked = (addition) => !uncheckedRowNumbers.has(addition.rowNumber)
 
   return {
     columns,
@@ -46,8 +46,8 @@ export function useImportPlan (source) {
     errors,
     additions,
     unchangedClientCount,
-    tickedAdditions: additions.filter(isTicked),
-    isTicked,
-    setTicked
+    checkedAdditions: additions.filter(isChecked),
+    isChecked,
+    setChecked
   }
 }
