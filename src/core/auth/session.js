@@ -2,6 +2,7 @@
 
 import { getMediaDirectoryPath } from '#shared/media-files.js'
 
+import { createCaptureFiles } from '../media/capture-files.js'
 import { loadStartupRecords } from '../records/load-records.js'
 import { groupsChanged } from '../records/slice.js'
 import { ACCOUNT_KEY } from '../storage/group-keys.js'
@@ -40,23 +41,28 @@ export async function openSession ({ services, store, userId, deviceId }) {
 }
 
 // Any queue entry counts, even the paused upload of deleted media: restoring that media needs its file.
-function hasUnsentWork (state) {
+// A capture that an earlier launch staged is only on disk until its recovery starts.
+async function hasUnsentWork (session) {
+  const stagedCaptures = await createCaptureFiles(session, session.userId).listStagedCaptures()
+  const state = session.getState()
   const hasQueueEntries = Object.values(state.records.queue).some((shard) => Object.keys(shard).length > 0)
-  const hasUnsavedCaptures = Object.keys(state.captures).length > 0
+  const hasUnsavedCaptures = stagedCaptures.length > 0 || Object.keys(state.captures).length > 0
   const { unsentDisplayName, damagedKeys } = selectAccount(state)
   return hasQueueEntries || hasUnsavedCaptures || Boolean(unsentDisplayName || damagedKeys)
 }
 
 // An account that Auth rejected can no longer read its deletion request. Without a reply, the unsent work is kept.
-export async function detectAccountDeletion ({ callFunction, dispatch, getState, userId }) {
-  if (getState().auth.isSignOutRequested || !hasUnsentWork(getState())) return
+export async function detectAccountDeletion (session) {
+  const { callFunction, dispatch, getState, userId } = session
+  if (getState().auth.isSignOutRequested || !await hasUnsentWork(session)) return
   const status = await callFunction('getDeletionStatus', { userId }).catch(() => null)
   if (status?.isDeleted) dispatch(accountDeleted())
 }
 
-export async function closeSession ({ database, files, getState, userId }) {
+export async function closeSession (session) {
+  const { database, files, getState, userId } = session
   await database.close()
-  if (!selectIsAccountDeleted(getState()) && hasUnsentWork(getState())) return
+  if (!selectIsAccountDeleted(getState()) && await hasUnsentWork(session)) return
   await files.remove(files.getUri(getMediaDirectoryPath(userId)))
   await database.clear()
 }

@@ -1,12 +1,14 @@
 import { eraseAccount, retryStartup, setDisplayName, signOut, verifySignInCode } from '#core/auth/commands.js'
 import { selectAuthStatus, selectIsAccountDeleted, selectStartupErrorMessage, selectUser }
   from '#core/auth/selectors.js'
+import { createCaptureFiles } from '#core/media/capture-files.js'
 import { setPreference } from '#core/preferences/commands.js'
 import { selectPreferences } from '#core/preferences/selectors.js'
 import { selectClients } from '#core/records/selectors.js'
 import { selectPendingCount } from '#core/sync/selectors.js'
 import { DAY_MS } from '#shared/limits.js'
 
+import { AUDIO_FIELDS, writeTemporaryFile } from '../../support/media-fixtures.js'
 import { SIGN_IN_CODE } from '../../support/memory-services.js'
 import { advanceTime, runPendingWork, startPhone, useFakeTime } from '../../support/phones.js'
 
@@ -126,6 +128,21 @@ describe('sign-out', () => {
 
     expect(phone.select(selectAuthStatus)).toBe('signedOut')
     expect([...phone.database.rows.values()].join()).toMatch('Unsent')
+  })
+
+  test('keeps a capture that the last launch staged, when Auth rejects the account at start-up', async () => {
+    const killedPhone = await startPhone()
+    const { services } = killedPhone
+    const temporaryUri = await writeTemporaryFile(services, 'Recording')
+    const capture = { ...AUDIO_FIELDS, id: 'media-1', visitId: 'visit-1', horseId: 'horse-1', temporaryUri }
+    await createCaptureFiles(services, 'user-1').stageCapture(capture)
+    killedPhone.store.close()
+    await services.auth.signOut()
+
+    const phone = await killedPhone.restart()
+
+    expect(phone.select(selectAuthStatus)).toBe('signedOut')
+    expect(await services.files.readText(phone.getFileUri(capture))).toBe('Recording')
   })
 
   test('keeps the preferences', async () => {
