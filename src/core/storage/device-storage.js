@@ -1,5 +1,7 @@
 // Values that belong to the phone and outlast a sign-out: deviceId, the signed-in userId and preferences.
 
+import pLimit from 'p-limit'
+
 const DATABASE_NAME = 'clinch-device'
 const KEYS = ['deviceId', 'userId', 'preferences']
 
@@ -14,8 +16,10 @@ function parseValue (text) {
 
 export function createDeviceStorage ({ openDatabase, generateId }) {
   const database = openDatabase(DATABASE_NAME)
+  // Android does not order concurrent calls.
+  const limitWrites = pLimit(1)
 
-  const write = (key, value) => database.setMany({ [key]: JSON.stringify(value) })
+  const write = (key, value) => limitWrites(() => database.setMany({ [key]: JSON.stringify(value) }))
 
   async function read () {
     const rows = await database.getMany(KEYS)
