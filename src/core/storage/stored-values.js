@@ -1,9 +1,6 @@
 // Reads and writes strings of any length in an AsyncStorage database. Android cannot read a row over 2 MB, so a long
 // string is stored as '<key>#<index>' chunks, with the chunk count under the key itself.
 
-import { splitIntoChunks } from '#shared/chunks.js'
-
-const MAX_KEYS_PER_CALL = 500
 const MAX_CHUNK_LENGTH = 300000
 const CHUNK_HEADER_PREFIX = 'chunks:'
 
@@ -24,19 +21,13 @@ function splitText (text) {
 export function createStoredValues (database) {
   const chunkCounts = new Map()
 
-  async function readRows (keys) {
-    const rows = {}
-    for (const batch of splitIntoChunks(keys, MAX_KEYS_PER_CALL)) Object.assign(rows, await database.getMany(batch))
-    return rows
-  }
-
   // Resolves to { [key]: string | null }.
   async function read (keys) {
-    const values = await readRows(keys)
+    const values = await database.getMany(keys)
     for (const key of keys) {
       if (!values[key]?.startsWith(CHUNK_HEADER_PREFIX)) continue
       const chunkKeys = listChunkKeys(key, Number(values[key].slice(CHUNK_HEADER_PREFIX.length)))
-      const chunks = await readRows(chunkKeys)
+      const chunks = await database.getMany(chunkKeys)
       chunkCounts.set(key, chunkKeys.length)
       values[key] = chunkKeys.map((chunkKey) => chunks[chunkKey]).join('')
     }
