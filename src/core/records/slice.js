@@ -6,7 +6,7 @@ import { createAction } from '@reduxjs/toolkit'
 import { parseGroupKey } from '../storage/group-keys.js'
 
 // Tables that stay in storage, and tables whose groups are loaded when a screen asks for them.
-const UNLOADED_TABLES = new Set(['cursors', 'deletedMedia', 'teamVisitIds'])
+const UNLOADED_TABLES = new Set(['cursors', 'deletedMedia', 'teamVisitIds', 'thumbnailQueue'])
 const ON_DEMAND_TABLES = new Set(['media', 'auditEntries'])
 
 // payload: { groups: [[groupKey, rowsById]], horseIds, visitIds, recentSince, isHistoryLoaded }; all are optional.

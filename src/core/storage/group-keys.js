@@ -8,6 +8,7 @@ export const CONDITIONS_KEY = 'conditions/all'
 export const CURSORS_KEY = 'cursors/all'
 export const DELETED_MEDIA_KEY = 'deletedMedia/all'
 export const SHARES_KEY = 'shares/all'
+export const THUMBNAIL_QUEUE_KEY = 'thumbnailQueue/all'
 
 // Ids are random, so their last two characters distribute evenly.
 export function getShardId (id) {
@@ -30,6 +31,7 @@ export function getUtcYear (time) {
 export const getVisitsKey = (horseId, year) => `visits/${horseId}/${year}`
 export const getTranscriptsKey = (horseId) => `transcripts/${horseId}`
 export const getMediaGroupKey = (visitId) => `media/${visitId}`
+export const getThumbnailBatchKey = (batchIndex) => `thumbnailQueue/${batchIndex}`
 
 // The visits of a teammate's horse that any stored record refers to, whether or not the visit itself has arrived.
 export const getTeamVisitIdsKey = (horseId) => `teamVisitIds/${horseId}`

@@ -13,6 +13,7 @@ import { createRecordRemover } from './remove-records.js'
 import { selectIsRestored, selectTeam } from './selectors.js'
 import { restoreProgressed } from './slice.js'
 import { getCursorId, syncAccount } from './sync-account.js'
+import { queueNewThumbnails } from './thumbnail-queue.js'
 import { withTimeout } from './timeout.js'
 
 export const PAGE_SIZE = 1000
@@ -56,6 +57,7 @@ async function storePage (transaction, session, { collection, scope, documents }
 
   const { getGroupKey } = COLLECTIONS[collection]
   await transaction.prefetch(records.flatMap((remote) => [getGroupKey(remote), getQueueKey(remote.id)]))
+  if (collection === 'media') await queueNewThumbnails(transaction, records)
   const author = session.getAuthor()
   for (const remote of records) await applyRemoteRecord(transaction, collection, remote, author)
 

@@ -6,6 +6,7 @@ import { actionChannel, all, call, delay, flush, put, race, select, take, takeEv
 import { MINUTE_MS, SECOND_MS } from '#shared/limits.js'
 
 import { accountDeleted } from '../auth/slice.js'
+import { runThumbnailDownloads } from './download-thumbnails.js'
 import { pullAll } from './pull.js'
 import { endEditingPeriods, hasEditingPeriods, isPeriodOpen, updateQueueEntry } from './queue-entry.js'
 import { runQueueWorker } from './queue-worker.js'
@@ -102,6 +103,7 @@ export function * runSync (session) {
     call(syncOnResume),
     call(watchEditingPeriods, session),
     ...[recordWorker, fileWorker, videoWorker].map((worker) => call(runQueueWorker, session, worker)),
+    call(runThumbnailDownloads, session),
     call(runPulls, session)
   ])
 }
