@@ -6,7 +6,7 @@ import { isDeepStrictEqual } from 'node:util'
 import { summarizeVisits } from '#core/records/horse-summary.js'
 import { compareVersions } from '#core/sync/merge.js'
 import { hasEditingPeriods, isPending } from '#core/sync/queue-entry.js'
-import { getMediaKey, getMediaPath } from '#shared/media-files.js'
+import { getMediaKey, getMediaPath, listMediaVariants } from '#shared/media-files.js'
 
 import { hashBytes } from '../support/memory-files.js'
 
@@ -83,6 +83,9 @@ function * checkFiles ({ server, snapshots, ledger }) {
     const { queue } = snapshots.find((snapshot) => snapshot.device === device)
     const isUploadQueued = queue.some((entry) => entry.recordId === media.id && entry.variants.includes('original'))
     if (!isUploaded && !isUploadQueued) yield `File will never be uploaded: mediaId=${media.id}`
+
+    const needsThumbnail = isUploaded && listMediaVariants(media).includes('thumbnail')
+    if (needsThumbnail && remote.thumbnailKey === null) yield `Thumbnail is lost: mediaId=${media.id}`
   }
   const hashes = [...server.objects].filter(([key]) => key.endsWith('/original')).map(([, bytes]) => hashBytes(bytes))
   if (new Set(hashes).size !== hashes.length) yield 'A file is stored more than once'
