@@ -1,19 +1,20 @@
-import { useDeferredValue } from 'react'
+import { useCallback, useDeferredValue } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
+import { useNavigate } from 'react-router-native'
 
 import { selectIsRestored } from '#core/sync/selectors.js'
 import { PAGE_PADDING, SPACING } from '#styles/spacing.js'
 import { Banner } from '#views/components/banner.js'
 import { SearchField } from '#views/components/search-field.js'
+import { buildVisitPath } from '#views/components/visits/visit-paths.js'
 import { TabLayout } from '#views/layouts/tab-layout.js'
+import { PATHS } from '#views/paths.js'
 
 import { FilterBar } from './filter-bar.js'
 import { SearchResults } from './search-results.js'
 import { useSearchFilters } from './use-search-filters.js'
 import { useSearchIndex } from './use-search-index.js'
-
-const NO_FILTERS = { query: '', tags: [], conditionIds: [], startDate: null, endDate: null }
 
 export function SearchPage () {
   const [filters, changeFilters] = useSearchFilters()
@@ -21,6 +22,9 @@ export function SearchPage () {
   const isComplete = useSelector(selectIsRestored) && isIndexComplete
   const isPartial = index !== null && !isComplete
   const deferredFilters = useDeferredValue(filters)
+  const navigate = useNavigate()
+  const openVisit = useCallback((visit) => navigate(buildVisitPath(visit)), [navigate])
+  const clearFilters = useCallback(() => navigate(PATHS.search, { replace: true }), [navigate])
 
   return (
     <TabLayout
@@ -41,7 +45,8 @@ export function SearchPage () {
         index={index}
         isComplete={isComplete}
         filters={deferredFilters}
-        onClear={() => changeFilters(NO_FILTERS)}
+        onOpen={openVisit}
+        onClear={clearFilters}
       />
     </TabLayout>
   )

@@ -1,6 +1,5 @@
 import { memo } from 'react'
 import { View } from 'react-native'
-import { useNavigate } from 'react-router-native'
 
 import { getExcerpt, highlightText } from '#core/search/highlight.js'
 import { formatCalendarDate, getVisitDate } from '#shared/local-time.js'
@@ -13,7 +12,6 @@ import { useVisitMedia } from '#views/components/media/use-visit-media.js'
 import { Text } from '#views/components/text.js'
 import { Touchable } from '#views/components/touchable.js'
 import { useIsLargeText } from '#views/hooks/use-is-large-text.js'
-import { buildPath, PATHS } from '#views/paths.js'
 
 const THUMBNAIL_SIZE = 56
 
@@ -29,9 +27,8 @@ function HighlightedText ({ segments, variant, ...textProps }) {
   )
 }
 
-export const SearchResult = memo(function SearchResult ({ entry, terms }) {
+export const SearchResult = memo(function SearchResult ({ entry, terms, onOpen }) {
   const styles = useStyles()
-  const navigate = useNavigate()
   const isSideBySide = !useIsLargeText()
   const { visit, horse, clientName, yardName } = entry
   const coverMedia = useVisitMedia(visit.id).findLast(({ kind }) => kind !== 'audio')
@@ -40,10 +37,7 @@ export const SearchResult = memo(function SearchResult ({ entry, terms }) {
   const detailSegments = highlightText(details, terms)
 
   return (
-    <Touchable
-      onPress={() => navigate(buildPath(PATHS.visit, { horseId: horse.id, visitId: visit.id }))}
-      style={styles.row}
-    >
+    <Touchable onPress={() => onOpen(visit)} style={styles.row}>
       <MediaThumbnail media={coverMedia} size={THUMBNAIL_SIZE} />
       <View style={styles.text}>
         <View style={isSideBySide && styles.heading}>

@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x'
-import { memo, useEffect, useMemo, useRef } from 'react'
+import { memo, useEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
@@ -13,6 +13,11 @@ import { SkeletonRows } from '#views/components/skeleton-rows.js'
 import { PATHS } from '#views/paths.js'
 
 import { SearchResult } from './search-result.js'
+
+// The list lays out every item that it is given, so it gets more of a long result as it is scrolled.
+const PAGE_SIZE = 200
+// Every keystroke redraws the rows, so only about one is drawn beyond the screen.
+const DRAW_DISTANCE = 80
 
 function NoResults ({ hasVisits, onClear }) {
   const navigate = useNavigate()
@@ -40,11 +45,16 @@ function NoResults ({ hasVisits, onClear }) {
   )
 }
 
-export const SearchResults = memo(function SearchResults ({ index, isComplete, filters, onClear }) {
+// The list and its rows use no router hook: each keystroke changes the location, which would render them all at once
+// instead of in the background.
+export const SearchResults = memo(function SearchResults ({ index, isComplete, filters, onOpen, onClear }) {
   const listRef = useRef(null)
   const entries = useMemo(() => searchVisits(index ?? [], filters), [index, filters])
   const terms = useMemo(() => parseQueryTerms(filters.query), [filters.query])
   const filterKey = JSON.stringify(filters)
+  const [paging, setPaging] = useState(null)
+  const listedCount = paging?.filterKey === filterKey ? paging.listedCount : PAGE_SIZE
+  const listedEntries = useMemo(() => entries.slice(0, listedCount), [entries, listedCount])
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false })
@@ -61,9 +71,11 @@ export const SearchResults = memo(function SearchResults ({ index, isComplete, f
       </View>
       <PageList
         ref={listRef}
-        data={entries}
-        keyExtractor={(entry) => entry.visit.id}
-        renderItem={({ item }) => <SearchResult entry={item} terms={terms} />}
+        data={listedEntries}
+        onEndReached={() => setPaging({ filterKey, listedCount: listedCount + PAGE_SIZE })}
+        onEndReachedThreshold={2}
+        drawDistance={DRAW_DISTANCE}
+        renderItem={({ item }) => <SearchResult entry={item} terms={terms} onOpen={onOpen} />}
       />
     </>
   )
