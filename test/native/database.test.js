@@ -10,14 +10,14 @@ const toEntries = (entryKeys) => Object.fromEntries(entryKeys.map((key) => [key,
 let storage
 
 beforeEach(() => {
-  storage = { getMany: jest.fn(async (batch) => toEntries(batch)), setMany: jest.fn(), removeMany: jest.fn() }
+  storage = { getMany: jest.fn(async (batch) => toEntries(batch)), setMany: jest.fn() }
   createAsyncStorage.mockReturnValue(storage)
 })
 
-test.each(['getMany', 'removeMany'])('%s passes at most 500 keys in a call', async (methodName) => {
-  await openDatabase('user')[methodName](keys)
+test('reads at most 500 keys in a call', async () => {
+  await openDatabase('user').getMany(keys)
 
-  expect(storage[methodName].mock.calls.map(([batch]) => batch.length)).toEqual([500, 500, 200])
+  expect(storage.getMany.mock.calls.map(([batch]) => batch.length)).toEqual([500, 500, 200])
 })
 
 test('returns the values of every batch', async () => {

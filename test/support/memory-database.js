@@ -19,10 +19,6 @@ export function createMemoryDatabase (initialRows = {}) {
       throwIfSet(database.writeError)
       for (const [key, value] of Object.entries(entries)) rows.set(key, value)
     },
-    async removeMany (keys) {
-      throwIfSet(database.writeError)
-      for (const key of keys) rows.delete(key)
-    },
     getAllKeys: async () => [...rows.keys()],
     async clear () {
       throwIfSet(database.writeError)
