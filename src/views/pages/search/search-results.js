@@ -60,6 +60,10 @@ export const SearchResults = memo(function SearchResults ({ index, isComplete, f
     listRef.current?.scrollToOffset({ offset: 0, animated: false })
   }, [filterKey])
 
+  function listMoreEntries () {
+    if (listedCount < entries.length) setPaging({ filterKey, listedCount: listedCount + PAGE_SIZE })
+  }
+
   if (entries.length === 0 && isComplete) return <NoResults hasVisits={index.length > 0} onClear={onClear} />
 
   const count = entries.length.toLocaleString('en-GB')
@@ -72,7 +76,7 @@ export const SearchResults = memo(function SearchResults ({ index, isComplete, f
       <PageList
         ref={listRef}
         data={listedEntries}
-        onEndReached={() => setPaging({ filterKey, listedCount: listedCount + PAGE_SIZE })}
+        onEndReached={listMoreEntries}
         onEndReachedThreshold={2}
         drawDistance={DRAW_DISTANCE}
         renderItem={({ item }) => <SearchResult entry={item} terms={terms} onOpen={onOpen} />}
