@@ -6,7 +6,7 @@ import { chromium } from '@playwright/test'
 
 import { getChromiumLaunchOptions } from './chromium.js'
 
-export async function printPdf ({ html, paperSize }) {
+async function printPdf ({ html, paperSize }) {
   const browser = await chromium.launch(getChromiumLaunchOptions())
   try {
     const page = await browser.newPage({ offline: true })

@@ -3,7 +3,7 @@ import { formatCount } from '#shared/format-count.js'
 import { ImportError } from './import-error.js'
 
 const MAX_MEGABYTES = 10
-export const MAX_ROW_COUNT = 20000
+const MAX_ROW_COUNT = 20000
 
 export function checkByteSize (byteSize) {
   if (byteSize > MAX_MEGABYTES * 1024 * 1024) {

@@ -5,7 +5,7 @@ import { createSelector } from '@reduxjs/toolkit'
 import { selectAccount } from '../auth/selectors.js'
 import { memoizeByGroup } from '../memoize-by-group.js'
 import { getShardId } from '../storage/group-keys.js'
-import { getQueueEntryId, hasRecordChanges, isPending } from './queue-entry.js'
+import { getQueueEntryId, isPending } from './queue-entry.js'
 
 export const selectIsOnline = (state) => state.sync.isOnline
 export const selectIsSyncing = (state) => state.sync.isPushing || state.sync.isPulling
@@ -62,14 +62,6 @@ export const selectQueueItems = createSelector([selectQueueShards], (shards) => 
   Object.values(shards).flatMap(Object.values).filter(isPending)
     .sort((left, right) => (right.refusal !== null) - (left.refusal !== null) || left.queuedAt - right.queuedAt)
 ))
-
-// 'local' | 'syncing' | 'synced' | 'failed'
-export function selectSyncState (state, collection, recordId) {
-  const entry = selectQueueEntry(state, collection, recordId)
-  if (entry === undefined || !hasRecordChanges(entry)) return 'synced'
-  if (entry.refusal !== null) return 'failed'
-  return state.sync.isOnline && state.sync.isPushing ? 'syncing' : 'local'
-}
 
 // 'pending' | 'uploading' | 'done' | 'failed'. Media that another phone has yet to upload is 'pending'.
 export function selectUploadState (state, media) {
