@@ -46,11 +46,11 @@ async function saveCreation ({ device, ledger }, collection, fields) {
 async function saveEdit ({ device, ledger }, { collection, record, field, value, isTyping = false }) {
   const confirmEdit = ledger.beginEdit({ device, collection, record, field, value, isTyping })
   let isChanged = false
-  const changes = (storedRecord) => {
+  const getChanges = (storedRecord) => {
     isChanged = storedRecord[field] !== value
     return { [field]: value }
   }
-  const outcome = await device.run(editRecord({ collection, record, changes, isTyping }))
+  const outcome = await device.run(editRecord({ collection, record, changes: getChanges, isTyping }))
   if (outcome.isSaved && isChanged) confirmEdit(outcome.value)
 }
 

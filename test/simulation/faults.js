@@ -9,15 +9,15 @@ export const sleep = (durationMs) => new Promise((resolve) => setTimeout(resolve
 // `faults` holds probabilities, and is read on every call. `launch` is { isAlive, kill }.
 export function injectFaults (services, { faults, random, launch, maxLatencyMs, requests, runEnded }) {
   // Failing at the end lets the app clear its request timers.
-  const hang = () => runEnded.then(() => { throw createCodedError('unavailable') })
+  const rejectAtRunEnd = () => runEnded.then(() => { throw createCodedError('unavailable') })
   const waitForNetwork = () => sleep(random.getInteger(0, maxLatencyMs))
   const waitForStorage = () => sleep(random.getInteger(0, 3))
 
-  function whileAlive (method) {
+  function wrapWithLaunchCheck (method) {
     return async (...parameters) => {
-      if (!launch.isAlive) return hang()
+      if (!launch.isAlive) return rejectAtRunEnd()
       const [result] = await Promise.allSettled([method(...parameters)])
-      if (!launch.isAlive) return hang()
+      if (!launch.isAlive) return rejectAtRunEnd()
       if (result.status === 'rejected') throw result.reason
       return result.value
     }
@@ -32,11 +32,11 @@ export function injectFaults (services, { faults, random, launch, maxLatencyMs, 
     return response
   }
 
-  const wrapRequest = (method) => whileAlive(async (...parameters) => {
+  const wrapRequest = (method) => wrapWithLaunchCheck(async (...parameters) => {
     const request = sendRequest(method, parameters)
     requests.add(request)
     const response = await request.finally(() => requests.delete(request))
-    return random.isTrue(faults.silentServer) ? hang() : response
+    return random.isTrue(faults.silentServer) ? rejectAtRunEnd() : response
   })
 
   // Time passes between a transaction's reads and its commit.
@@ -46,9 +46,11 @@ export function injectFaults (services, { faults, random, launch, maxLatencyMs, 
     return result
   })
 
-  const wrapRead = (method) => whileAlive((...parameters) => waitForStorage().then(() => method(...parameters)))
+  const wrapRead = (method) => wrapWithLaunchCheck((...parameters) => (
+    waitForStorage().then(() => method(...parameters))
+  ))
 
-  const wrapWrite = (method) => whileAlive(async (...parameters) => {
+  const wrapWrite = (method) => wrapWithLaunchCheck(async (...parameters) => {
     await waitForStorage()
     if (random.isTrue(faults.killBeforeWrite)) launch.kill()
     if (!launch.isAlive) return
@@ -65,7 +67,7 @@ export function injectFaults (services, { faults, random, launch, maxLatencyMs, 
   return {
     ...services,
     openDatabase,
-    files: { ...services.files, remove: whileAlive(services.files.remove) },
+    files: { ...services.files, remove: wrapWithLaunchCheck(services.files.remove) },
     mediaStore: wrapMethods(services.mediaStore, wrapRequest),
     remoteDatabase: wrapMethods({ ...services.remoteDatabase, runTransaction }, wrapRequest)
   }

@@ -8,7 +8,7 @@ import { selectUser } from '../auth/selectors.js'
 import { pushRecords, syncNow } from '../sync/commands.js'
 import { selectTeam } from '../sync/selectors.js'
 import { withTimeout } from '../sync/timeout.js'
-import { receivedInvitationsLoaded, rosterLoaded } from './slice.js'
+import { receivedInvitationsLoaded, directoryLoaded } from './slice.js'
 
 // For functions that rewrite every record of the horses whose sharing changes.
 const LONG_CALL_OPTIONS = { timeoutMs: 5 * MINUTE_MS }
@@ -20,14 +20,14 @@ const loadReceivedInvitations = () => async (dispatch, getState, { teamDirectory
   if (selectUser(getState())?.email === email) dispatch(receivedInvitationsLoaded(invitations))
 }
 
-const loadRoster = () => async (dispatch, getState, { teamDirectory }) => {
+const loadDirectory = () => async (dispatch, getState, { teamDirectory }) => {
   const teamId = selectTeam(getState())?.id
   if (!teamId) return
   try {
     const [members, invitations] = await withTimeout(
       Promise.all([teamDirectory.listMembers(teamId), teamDirectory.listSentInvitations(teamId)])
     )
-    dispatch(rosterLoaded({ teamId, members, invitations }))
+    dispatch(directoryLoaded({ teamId, members, invitations }))
   } catch (error) {
     // A refusal means that the user has been removed since the last sync.
     if (error.code === 'permission-denied') await dispatch(syncNow())
@@ -36,7 +36,7 @@ const loadRoster = () => async (dispatch, getState, { teamDirectory }) => {
 }
 
 export const loadTeamDirectory = () => async (dispatch) => {
-  await Promise.all([dispatch(loadRoster()), dispatch(loadReceivedInvitations())])
+  await Promise.all([dispatch(loadDirectory()), dispatch(loadReceivedInvitations())])
 }
 
 // Reloads after a failure too, because the call may have taken effect although its response was lost. A failed reload

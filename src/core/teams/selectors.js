@@ -13,15 +13,15 @@ export const selectIsTeamOwner = (state) => selectTeam(state)?.ownerId === selec
 
 export const getMemberName = (member) => member.displayName ?? member.email
 
-// null until the current team's roster has been read. The owner is listed first, and the others by name.
-export const selectRoster = createSelector([selectTeam, (state) => state.teams.roster], (team, roster) => {
-  if (!team || roster?.teamId !== team.id) return null
+// null until the current team's directory has been read. The owner is listed first, and the others by name.
+export const selectTeamDirectory = createSelector([selectTeam, (state) => state.teams.directory], (team, directory) => {
+  if (!team || directory?.teamId !== team.id) return null
   return {
-    members: [...roster.members].sort((first, second) => (
+    members: [...directory.members].sort((first, second) => (
       (second.role === 'owner') - (first.role === 'owner') ||
         collator.compare(getMemberName(first), getMemberName(second))
     )),
-    invitations: [...roster.invitations].sort((first, second) => collator.compare(first.email, second.email))
+    invitations: [...directory.invitations].sort((first, second) => collator.compare(first.email, second.email))
   }
 })
 

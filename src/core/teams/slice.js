@@ -4,11 +4,11 @@ import { createSlice } from '@reduxjs/toolkit'
 
 const teamsSlice = createSlice({
   name: 'teams',
-  initialState: { roster: null, receivedInvitations: [] },
+  initialState: { directory: null, receivedInvitations: [] },
   reducers: {
     // payload: { teamId, members, invitations }
-    rosterLoaded (state, { payload }) {
-      state.roster = payload
+    directoryLoaded (state, { payload }) {
+      state.directory = payload
     },
     receivedInvitationsLoaded (state, { payload }) {
       state.receivedInvitations = payload
@@ -16,5 +16,5 @@ const teamsSlice = createSlice({
   }
 })
 
-export const { receivedInvitationsLoaded, rosterLoaded } = teamsSlice.actions
+export const { receivedInvitationsLoaded, directoryLoaded } = teamsSlice.actions
 export const teamsReducer = teamsSlice.reducer

@@ -5,18 +5,18 @@ const PAGE_SIZE = 2
 // Returns a context in which every transaction or batch after the first commitCount fails.
 export function interruptAfter (context, commitCount) {
   let remainingCount = commitCount
-  const guard = (commit) => (...args) => {
+  const wrapCommit = (commit) => (...args) => {
     if (remainingCount-- <= 0) return Promise.reject(new Error(`Interrupted: commitCount=${commitCount}`))
     return commit(...args)
   }
 
   const firestore = {
-    runTransaction: guard((...args) => context.firestore.runTransaction(...args)),
+    runTransaction: wrapCommit((...args) => context.firestore.runTransaction(...args)),
     collection: (path) => context.firestore.collection(path),
     doc: (path) => context.firestore.doc(path),
     batch () {
       const batch = context.firestore.batch()
-      return Object.assign(batch, { commit: guard(batch.commit.bind(batch)) })
+      return Object.assign(batch, { commit: wrapCommit(batch.commit.bind(batch)) })
     }
   }
   return { ...context, firestore }

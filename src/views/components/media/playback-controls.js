@@ -32,7 +32,13 @@ export function PlaybackControls ({ playback, isAudio = false, accessory }) {
   const positionText = formatPreciseTime(positionMs)
 
   const renderStepButton = (icon, label, frameCount) => !isAudio && (
-    <IconButton icon={icon} size={30} label={label} isDisabled={!isReady} onPress={() => playback.step(frameCount)} />
+    <IconButton
+      icon={icon}
+      size={30}
+      label={label}
+      isDisabled={!isReady}
+      onPress={() => playback.seekFrames(frameCount)}
+    />
   )
 
   const transport = (

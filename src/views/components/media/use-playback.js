@@ -87,7 +87,7 @@ export function usePlayback (clips) {
     if (isPlaying) seek(Math.max(0, (await readPositions())[leaderIndex]))
   }
 
-  function step (frameCount) {
+  function seekFrames (frameCount) {
     const leader = clips[leaderIndex]
     const maxTimeMs = Math.ceil(getLastFrameTime(leader) - leader.offsetMs)
     seek((timeMs) => stepFrames({ timeMs, frameCount, frameRate, maxTimeMs }))
@@ -120,7 +120,7 @@ export function usePlayback (clips) {
     play,
     pause,
     seek,
-    step,
+    seekFrames,
     getPlayerProps
   }
 }

@@ -28,7 +28,7 @@ import { Viewfinder } from './viewfinder.js'
 
 const VIDEO_MODE_LABELS = { video: 'Video', slowMotion: 'Slow motion' }
 
-function describeShot ({ mode, labels, hasAudio }) {
+function describeCaptureSettings ({ mode, labels, hasAudio }) {
   if (mode !== 'photo') return `${VIDEO_MODE_LABELS[mode]} · sound ${hasAudio ? 'on' : 'off'}`
   return labels.hoofPosition ? describeHoofView(labels) : describeMedia({ kind: 'photo', ...labels })
 }
@@ -117,7 +117,7 @@ function VisitCamera ({ visit, horse }) {
     </>
   )
 
-  const subtitle = describeShot({ mode, labels, hasAudio })
+  const subtitle = describeCaptureSettings({ mode, labels, hasAudio })
 
   return (
     <MediaLayout title={horse.name} subtitle={subtitle} headerRight={headerButtons} banner={banners} footer={controls}>

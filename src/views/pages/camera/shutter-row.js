@@ -20,13 +20,13 @@ function getShutterLabel ({ isPhoto, isRecording }) {
   return isRecording ? 'Stop recording' : 'Start recording'
 }
 
-// The latest shot, the shutter, and children on its right.
+// The latest capture, the shutter, and children on its right.
 export function ShutterRow ({ visit, isPhoto, isRecording, isDisabled, onShutterPress, children }) {
   const styles = useStyles()
 
   return (
     <View style={styles.row}>
-      <View style={styles.side}><LatestShot visit={visit} isDisabled={isRecording} /></View>
+      <View style={styles.side}><LatestCapture visit={visit} isDisabled={isRecording} /></View>
       <Touchable
         isFilled
         aria-label={getShutterLabel({ isPhoto, isRecording })}
@@ -42,24 +42,24 @@ export function ShutterRow ({ visit, isPhoto, isRecording, isDisabled, onShutter
   )
 }
 
-function LatestShot ({ visit, isDisabled }) {
+function LatestCapture ({ visit, isDisabled }) {
   const styles = useStyles()
   const { colors } = useTheme()
   const navigate = useNavigate()
-  const shots = useVisitMedia(visit.id).filter((media) => media.kind !== 'audio')
+  const captures = useVisitMedia(visit.id).filter((media) => media.kind !== 'audio')
   const isSaving = useSelector((state) => selectSavingCaptures(state, visit.id).length > 0)
   const spinner = isSaving && <ActivityIndicator aria-label='Saving' color={colors.text} style={styles.spinner} />
-  if (shots.length === 0) return spinner
+  if (captures.length === 0) return spinner
 
-  const path = buildVisitPath(visit, PATHS.media, { mediaId: shots[0].id })
+  const path = buildVisitPath(visit, PATHS.media, { mediaId: captures[0].id })
   return (
     <Touchable
       isFilled
-      aria-label={`View ${describeMediaCounts(shots)}`}
+      aria-label={`View ${describeMediaCounts(captures)}`}
       isDisabled={isDisabled}
       onPress={() => navigate(path)}
     >
-      <MediaThumbnail media={shots[0]} size={MIN_TOUCH_SIZE} />
+      <MediaThumbnail media={captures[0]} size={MIN_TOUCH_SIZE} />
       {spinner}
     </Touchable>
   )

@@ -18,7 +18,7 @@ import { CreateTeamButton } from './create-team-button.js'
 import { InviteButton } from './invite-button.js'
 import { LeaveTeamButton } from './leave-team-button.js'
 import { ReceivedInvitations } from './received-invitations.js'
-import { Roster } from './roster.js'
+import { MemberList } from './member-list.js'
 import { SharingSummary } from './sharing-summary.js'
 
 export function TeamPage () {
@@ -47,7 +47,7 @@ export function TeamPage () {
     return (
       <PageLayout {...pageProps} subtitle={team.name} footer={isOwner && <InviteButton />}>
         <SharingSummary />
-        <Roster isLoading={isOnline && !hasFailed} />
+        <MemberList isLoading={isOnline && !hasFailed} />
         <ReceivedInvitations />
         <LeaveTeamButton style={styles.leave} />
       </PageLayout>

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux'
 
-import { selectRoster } from '#core/teams/selectors.js'
+import { selectTeamDirectory } from '#core/teams/selectors.js'
 import { SectionLabel } from '#views/components/section-label.js'
 import { SkeletonRows } from '#views/components/skeleton-rows.js'
 import { Text } from '#views/components/text.js'
@@ -8,21 +8,21 @@ import { Text } from '#views/components/text.js'
 import { MemberRow } from './member-row.js'
 import { SentInvitationRow } from './sent-invitation-row.js'
 
-export function Roster ({ isLoading }) {
-  const roster = useSelector(selectRoster)
+export function MemberList ({ isLoading }) {
+  const directory = useSelector(selectTeamDirectory)
 
-  if (!roster) {
+  if (!directory) {
     return (
       <>
         <SectionLabel label='Farriers' isAboveRows={isLoading} />
         {isLoading
           ? <SkeletonRows rowCount={2} />
-          : <Text color='textSecondary'>The list of farriers needs a connection.</Text>}
+          : <Text color='textSecondary'>The farriers will be listed once the team loads.</Text>}
       </>
     )
   }
 
-  const { members, invitations } = roster
+  const { members, invitations } = directory
   return (
     <>
       <SectionLabel label='Farriers' detail={members.length} isAboveRows />
