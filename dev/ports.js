@@ -3,7 +3,7 @@
 const portOffset = Number(process.env.CLINCH_PORT_OFFSET ?? 0)
 
 export const PROJECT_ID = 'demo-clinch'
-// Set CLINCH_HOST to this machine's address on the local network to reach the stack from an iPhone.
+// Set CLINCH_HOST to the host's address on the local network to reach the stack from an iPhone.
 export const HOST = process.env.CLINCH_HOST ?? '127.0.0.1'
 
 export const PORTS = {

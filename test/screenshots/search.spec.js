@@ -11,6 +11,7 @@ test('search results and filters', async ({ account, openDevice }) => {
 
   await searchField.fill('heel')
   await expect(page.getByRole('button', { name: /^Zoë/ })).toHaveCount(0)
+  await expect(page.getByRole('button', { name: /^Pepper/ })).toBeVisible()
   await captureScreen(page, 'search-results')
 
   await page.getByRole('button', { name: 'Tag', exact: true }).click()

@@ -56,7 +56,8 @@ form { display: grid; margin-top: 1.5rem }
 form label { margin-bottom: .5rem }
 form input { width: 100%; min-height: 3.5rem; padding: 0 .75rem; border: 1px solid var(--border); border-radius: 0;
   background: var(--surface); color: var(--text); font: 1.0625rem var(--sans) }
-form input:focus-visible { outline-offset: -2px }
+form input:focus-visible { outline-color: var(--text); outline-offset: -2px }
+form input[aria-invalid]:focus-visible { outline-color: var(--error) }
 form [name=code] { font: 600 1.5rem var(--mono); letter-spacing: .5em }
 form [aria-invalid] { border-color: var(--error) }
 form .button { margin-top: 1.5rem }

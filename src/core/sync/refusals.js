@@ -3,7 +3,7 @@
 import { updateQueueEntry } from './queue-entry.js'
 
 export const REFUSAL_MESSAGES = {
-  'permission-denied': 'You no longer have access to this. It is safe on this phone.',
+  'permission-denied': 'This can’t be sent, as your access has ended. Your copy is safe on this phone.',
   purged: 'This was deleted for good on another phone. Your copy is safe on this one.',
   'not-found': 'This is no longer on the server. Your copy is safe on this phone.',
   unreadable: 'This record couldn’t be read from this phone’s storage.',

@@ -27,11 +27,13 @@ const TONES = {
 export function Banner ({ tone = 'warning', icon, actionLabel, onAction, onDismiss, isInset, style, children }) {
   const { colors } = useTheme()
   const { color, background, defaultIcon } = TONES[tone]
+  // Beside Dismiss the action would be easy to miss in gloves, so it goes under the text.
+  const messageStyle = [styles.message, onDismiss && styles.wideMessage]
 
   return (
     <View style={[styles.banner, isInset && styles.inset, { backgroundColor: colors[background] }, style]}>
       <View style={styles.content}>
-        <View accessible role={tone === 'error' ? 'alert' : 'status'} aria-live='polite' style={styles.message}>
+        <View accessible role={tone === 'error' ? 'alert' : 'status'} aria-live='polite' style={messageStyle}>
           <Icon icon={icon ?? defaultIcon} size={ICON_SIZE} color={color} />
           <Text variant='detail' color={color} style={styles.text}>{children}</Text>
         </View>
@@ -53,6 +55,7 @@ const styles = StyleSheet.create({
   inset: { paddingHorizontal: SPACING.md },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, paddingVertical: SPACING.md },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, flexDirection: 'row', gap: ICON_GAP },
+  wideMessage: { flexBasis: '100%' },
   text: { flex: 1 },
   // Beside the text or, when wrapped, aligned under it. The touch target overlaps the banner's padding.
   action: {

@@ -72,5 +72,11 @@ const useStyles = createThemedStyles((colors) => ({
   header: { flexDirection: 'row', alignItems: 'flex-start', padding: SPACING.xs, paddingLeft: PAGE_PADDING },
   title: { flex: 1, paddingTop: 13, paddingBottom: SPACING.sm },
   content: { paddingHorizontal: PAGE_PADDING, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
-  footer: { gap: SPACING.sm, paddingHorizontal: PAGE_PADDING, paddingTop: SPACING.xs, paddingBottom: SPACING.md }
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: PAGE_PADDING,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider
+  }
 }))

@@ -80,7 +80,7 @@ function ReadyPage ({ job: { file }, send, layoutProps }) {
 
   return (
     <PageLayout {...layoutProps} footer={footer}>
-      <EmptyState icon={FileCheck} title='Your file is ready' message='Clinch removes its copy when you leave.'>
+      <EmptyState icon={FileCheck} title='Your file is ready' message='Send it now: it isn’t kept once you leave.'>
         <View>
           <SectionLabel label='File' detail={formatByteSize(file.byteSize)} />
           <Text variant='mono'>{file.fileName}</Text>

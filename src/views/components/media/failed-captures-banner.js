@@ -36,7 +36,7 @@ export function FailedCapturesBanner ({ visit, isInset }) {
       onAction={() => dispatch(retryFailedCaptures(visit.id))}
       onDismiss={discardAll}
     >
-      Not saved yet: {countsText}. It’s kept. Check the phone has space.
+      Not saved yet: {countsText}. Nothing is lost. Check this phone has free space.
     </Banner>
   )
 }

@@ -79,7 +79,9 @@ function AnnotationEditor ({ visit, photo }) {
   const shapes = history.at(-1)
   const changeShapes = (change) => setHistory((entries) => [...entries, change(entries.at(-1))])
   const addShape = (shape) => changeShapes((current) => [...current, shape])
-  useLeaveGuard(shapes.length > 0, { title: 'Discard your marks?', message: 'The copy hasn’t been saved.' })
+  useLeaveGuard(shapes.length > 0, {
+    title: 'Discard your marks?', message: 'The copy hasn’t been saved.', isDark: true
+  })
 
   function addText (text) {
     addShape({ ...textShape, text })

@@ -55,7 +55,7 @@ export function VideoComparison ({ horse, videos, onChoose }) {
       />
     </View>
   )
-  const subtitle = joinParts([horse.name, describeInterval(videos[0].date, videos[1].date)])
+  const subtitle = joinParts([describeInterval(videos[0].date, videos[1].date), horse.name])
 
   return (
     <MediaLayout title='Compare' subtitle={subtitle} backIcon='back' headerRight={headerButtons}>

@@ -36,7 +36,7 @@ function ExportContents ({ records: { clients, horses, visits } }) {
         Your records are yours. This makes one zip to keep, or to take to another app. It holds your clients’ contact
         details and all your notes, so send it only to yourself.
       </Text>
-      <SectionLabel label='In the zip' />
+      <SectionLabel isAboveRows label='In the zip' />
       <ListRow icon={Table} title='Three spreadsheets' subtitle={counts.join(' · ')} />
       <ListRow
         icon={Braces}
@@ -44,7 +44,7 @@ function ExportContents ({ records: { clients, horses, visits } }) {
         subtitle='Everything, with transcripts and edit history, as JSON.'
         hasDivider={false}
       />
-      <SectionLabel label='Not in the zip' />
+      <SectionLabel isAboveRows label='Not in the zip' />
       <ListRow
         icon={Images}
         title='Photos, videos and voice notes'

@@ -11,7 +11,6 @@ import { createThemedStyles } from '#styles/theme.js'
 import { Chip } from '#views/components/chip.js'
 import { ChipGroup } from '#views/components/chip-group.js'
 import { MediaImage } from '#views/components/media/media-image.js'
-import { PictureLabel } from '#views/components/media/picture-label.js'
 import { SectionLabel } from '#views/components/section-label.js'
 import { Text } from '#views/components/text.js'
 import { Touchable } from '#views/components/touchable.js'
@@ -83,9 +82,8 @@ function ComparedPhoto ({ photo: { media, visit, date } }) {
       onPress={() => navigate(buildVisitPath(visit, PATHS.media, { mediaId: media.id }))}
       style={styles.half}
     >
-      <MediaImage media={media} style={{ aspectRatio: media.width / media.height }}>
-        <PictureLabel>{dateLabel}</PictureLabel>
-      </MediaImage>
+      <MediaImage media={media} style={{ aspectRatio: media.width / media.height }} />
+      <Text variant='captionStrong' style={styles.date}>{dateLabel}</Text>
     </Touchable>
   )
 }
@@ -94,6 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
   content: { gap: SPACING.sm },
   pair: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   half: { flex: 1 },
+  date: { marginTop: SPACING.xs },
   placeholder: { alignSelf: 'stretch', justifyContent: 'center', backgroundColor: colors.surfaceMuted },
   hint: { padding: SPACING.md, textAlign: 'center' }
 }))

@@ -65,7 +65,7 @@ export function HorseFields ({ horse, control, getNextFieldProps }) {
         control={control}
         name='handlingNotes'
         label='Handling notes'
-        placeholder='Leans on the left hind. Do it last.'
+        placeholder='Anything to know before you pick up a foot'
         hint='Shown on every visit, never on a link or PDF.'
         multiline
       />

@@ -1,4 +1,5 @@
 import Columns3 from 'lucide-react-native/icons/columns-3'
+import FileCheck from 'lucide-react-native/icons/file-check'
 import { StyleSheet, View } from 'react-native'
 
 import { formatCount } from '#shared/format-count.js'
@@ -6,6 +7,7 @@ import { formatCalendarDate } from '#shared/local-time.js'
 import { SPACING } from '#styles/spacing.js'
 import { Banner } from '#views/components/banner.js'
 import { Checkbox } from '#views/components/checkbox.js'
+import { EmptyState } from '#views/components/empty-state.js'
 import { ListRow } from '#views/components/list-row.js'
 import { SectionLabel } from '#views/components/section-label.js'
 import { Segmented } from '#views/components/segmented.js'
@@ -36,7 +38,7 @@ function OwnerQuestion ({ plan: { ownerQuestion, usesOwnerAbove, setUsesOwnerAbo
         <View style={styles.answer}>
           <Text variant='name'>Use the owner in the row above</Text>
           <Text variant='detail' color='textSecondary'>
-            {`${horseName} belongs to ${clientName} (row ${rowNumber}), and so on down the list.`}
+            {`In row ${rowNumber}, ${horseName} belongs to ${clientName}, and so on down the list.`}
           </Text>
         </View>
       </Checkbox>
@@ -87,7 +89,9 @@ export function PreviewHeader ({ plan, rowName, onOpenSheet }) {
         <DateQuestion question={dateQuestion} value={dateOrder} onChange={setDateOrder} />
       )}
       {additions.length > 0 && <CheckAll plan={plan} />}
-      {additions.length === 0 && <Text variant='header' style={styles.banner}>Nothing new to add</Text>}
+      {additions.length === 0 && (
+        <EmptyState icon={FileCheck} title='Nothing new to add' message='Check that this is the right file.' />
+      )}
     </View>
   )
 }

@@ -1,4 +1,7 @@
+import { StyleSheet } from 'react-native'
+
 import { formatCount } from '#shared/format-count.js'
+import { SPACING } from '#styles/spacing.js'
 import { ListRow } from '#views/components/list-row.js'
 import { PageList } from '#views/components/page-list.js'
 import { Sheet } from '#views/components/sheet.js'
@@ -14,7 +17,9 @@ export function RowErrorsSheet ({ errors, rowName, onClose }) {
         data={errors}
         keyExtractor={(error) => String(error.rowNumber)}
         ListHeaderComponent={
-          <Text color='textSecondary'>Fix these in the file and import it again. Nobody is added twice.</Text>
+          <Text color='textSecondary' style={styles.introduction}>
+            Fix these in the file and import it again. Nobody is added twice.
+          </Text>
         }
         renderItem={({ item }) => (
           <ListRow title={`${ROW_TITLES[rowName]} ${item.rowNumber}`}>
@@ -25,3 +30,7 @@ export function RowErrorsSheet ({ errors, rowName, onClose }) {
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({
+  introduction: { paddingBottom: SPACING.md }
+})

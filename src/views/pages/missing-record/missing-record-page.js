@@ -15,6 +15,7 @@ export function MissingRecordPage ({ recordName = 'record' }) {
   return (
     <PageLayout title='Not found' isScrollable={false}>
       <EmptyState
+        hasPagePadding
         icon={SearchX}
         title={`This ${recordName} isn’t here`}
         message='It may have been deleted, or it’s no longer shared with you. Deleted records are kept for 30 days.'

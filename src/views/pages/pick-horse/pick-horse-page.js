@@ -102,8 +102,11 @@ export function PickHorsePage () {
 }
 
 function NoHorses ({ query }) {
-  if (query === '') return <EmptyState title='No horses yet' message='Add one below, and its visit starts at once.' />
-  return <EmptyState icon={SearchX} title='No match' message={`Nothing matches “${query}”. Add the horse below.`} />
+  if (query === '') {
+    return <EmptyState hasPagePadding title='No horses yet' message='Add a client and their horse to start a visit.' />
+  }
+  const message = `Nothing matches “${query}”. Add the horse below.`
+  return <EmptyState hasPagePadding icon={SearchX} title='No match' message={message} />
 }
 
 function AddButtons () {
@@ -111,7 +114,7 @@ function AddButtons () {
   const hasClients = useSelector((state) => selectClients(state).length > 0)
 
   const getButtonProps = (pattern) => ({
-    variant: 'secondary',
+    variant: hasClients ? 'secondary' : 'primary',
     icon: Plus,
     style: styles.button,
     onPress: () => navigate(buildPath(pattern, {}, { then: 'visit' }))

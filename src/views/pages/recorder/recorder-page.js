@@ -60,6 +60,7 @@ function RecorderGate ({ visit, horse }) {
     <MediaLayout title={TITLE} subtitle={horse.name} banner={<CaptureBlockerBanner blocker={blocker} />}>
       {status === 'stopped' && (
         <EmptyState
+          hasPagePadding
           icon={MicOff}
           title='Not recording'
           message={blocker ? null : 'The microphone didn’t work. A call or another app may be using it.'}
@@ -92,6 +93,7 @@ function Recording ({ visit, horse, onError }) {
     title: 'Discard this voice note?',
     message: 'It hasn’t been saved.',
     cancelLabel: 'Keep it',
+    isDark: true,
     onDiscard: discardRecording
   })
 

@@ -21,6 +21,7 @@ export function SearchPage () {
   const { index, isComplete: isIndexComplete } = useSearchIndex()
   const isComplete = useSelector(selectIsRestored) && isIndexComplete
   const isPartial = index !== null && !isComplete
+  const hasNoVisits = isComplete && index.length === 0
   const deferredFilters = useDeferredValue(filters)
   const navigate = useNavigate()
   const openVisit = useCallback((visit) => navigate(buildVisitPath(visit)), [navigate])
@@ -39,7 +40,7 @@ export function SearchPage () {
           value={filters.query}
           onChangeText={(query) => changeFilters({ query })}
         />
-        <FilterBar filters={filters} onChange={changeFilters} />
+        {!hasNoVisits && <FilterBar filters={filters} onChange={changeFilters} />}
       </View>
       <SearchResults
         index={index}

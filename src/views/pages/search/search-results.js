@@ -29,7 +29,7 @@ function NoResults ({ hasVisits, onClear }) {
         message='Once you have recorded one, find it here by any word in its notes or voice notes.'
         actionLabel='Go to Today'
         onAction={() => navigate(PATHS.today)}
-        style={styles.empty}
+        hasPagePadding
       />
     )
   }
@@ -40,7 +40,7 @@ function NoResults ({ hasVisits, onClear }) {
       message='Try fewer words, or take a filter off.'
       actionLabel='Show all visits'
       onAction={onClear}
-      style={styles.empty}
+      hasPagePadding
     />
   )
 }
@@ -86,6 +86,5 @@ export const SearchResults = memo(function SearchResults ({ index, isComplete, f
 })
 
 const styles = StyleSheet.create({
-  padded: { paddingHorizontal: PAGE_PADDING },
-  empty: { padding: 2 * PAGE_PADDING }
+  padded: { paddingHorizontal: PAGE_PADDING }
 })

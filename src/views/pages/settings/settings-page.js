@@ -18,6 +18,7 @@ import { SPACING } from '#styles/spacing.js'
 import { Initials } from '#views/components/initials.js'
 import { ListRow } from '#views/components/list-row.js'
 import { SectionLabel } from '#views/components/section-label.js'
+import { Text } from '#views/components/text.js'
 import { TabLayout } from '#views/layouts/tab-layout.js'
 import { PATHS } from '#views/paths.js'
 
@@ -39,10 +40,11 @@ export function SettingsPage () {
         path={PATHS.account}
         aria-label={`Account: ${user.displayName}`}
         title={user.displayName}
-        subtitle={user.email}
         leading={<Initials name={user.displayName} />}
         hasDivider={false}
-      />
+      >
+        <Text variant='detail' color='textSecondary' numberOfLines={1} ellipsizeMode='middle'>{user.email}</Text>
+      </LinkRow>
 
       <SectionLabel label='Sharing' isAboveRows />
       <LinkRow path={PATHS.team} icon={Users} title='Team' subtitle={team?.name ?? 'Work with other farriers'} />

@@ -81,7 +81,7 @@ export function SyncPage () {
   return (
     <PageLayout title='Backup' isScrollable={false} banner={banner} footer={footer}>
       {entries.length === 0 && isRestored
-        ? <EmptyState icon={CloudCheck} title='All backed up' message='Every record and photo has been sent.' />
+        ? <EmptyState hasPagePadding icon={CloudCheck} title='All backed up' message='Everything has been sent.' />
         : <SectionedList sections={sections} renderRow={renderRow} ListHeaderComponent={header} />}
     </PageLayout>
   )

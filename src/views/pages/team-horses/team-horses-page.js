@@ -56,7 +56,7 @@ export function TeamHorsesPage () {
     <PageLayout
       title={TITLE}
       subtitle={team.name}
-      banner={<OfflineBanner>No signal. Changes can’t be saved for now.</OfflineBanner>}
+      banner={<OfflineBanner>No signal. Sharing can’t be changed for now.</OfflineBanner>}
       footer={<SharingFooter changes={selection.changes} />}
       isScrollable={false}
     >

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { memo } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
@@ -21,6 +21,9 @@ import { Text } from '#views/components/text.js'
 import { Touchable } from '#views/components/touchable.js'
 import { buildVisitPath } from '#views/components/visits/visit-paths.js'
 import { hasVisitTags, VisitTags } from '#views/components/visits/visit-tags.js'
+
+// Below this width, a visit's times beside its name leave no room for its tags.
+const MIN_WIDE_SCREEN_WIDTH = 360
 
 // '24 min' or '1 h 5 min'.
 function formatElapsedTime (elapsedMs) {
@@ -74,17 +77,20 @@ export const FinishedVisitRow = memo(function FinishedVisitRow ({ visit, hasDivi
   const hasTags = hasVisitTags(visit)
   const hasEndTime = visit.endedAt !== null
   const remark = joinParts([byline, describeLateWriteUp(visit), !hasEndTime && 'Closed automatically'])
+  const times = hasEndTime ? describeStoredTimes(visit) : formatVisitTime(visit, visit.startedAt)
+  const isWideScreen = useWindowDimensions().width >= MIN_WIDE_SCREEN_WIDTH
 
   return (
     <ListRow
       title={horseName}
       subtitle={hasTags ? null : clientAndYard}
       leading={picture ? <MediaThumbnail media={picture} size={56} /> : <Initials name={horseName} size={56} />}
-      detail={hasEndTime ? describeStoredTimes(visit) : formatVisitTime(visit, visit.startedAt)}
+      detail={isWideScreen && times}
       hasDivider={hasDivider}
       onPress={openVisit}
     >
       {hasTags && <VisitTags visit={visit} maxCount={2} style={styles.tags} />}
+      {!isWideScreen && <Text variant='mono' color='textSecondary'>{times}</Text>}
       {Boolean(remark) && <Text variant='caption' color='textSecondary'>{remark}</Text>}
     </ListRow>
   )
