@@ -11,6 +11,6 @@ export function startMetro ({ dataDirectory }) {
     args: ['start', '--host', HOST, '--port', String(PORTS.metro), '--no-interactive'],
     cwd: PROJECT_DIRECTORY,
     logPath: path.join(dataDirectory, 'metro.log'),
-    readyPattern: /Dev server ready/
+    readyPattern: /Welcome to Metro/
   })
 }
