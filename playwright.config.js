@@ -8,7 +8,7 @@ import { HOST, PORTS } from './dev/ports.js'
 import { getChromiumLaunchOptions } from './dev/stack/chromium.js'
 
 export default defineConfig({
-  outputDir: process.env.PLAYWRIGHT_OUTPUT_DIRECTORY ?? 'build/test-results',
+  outputDir: 'build/test-results',
   fullyParallel: true,
   workers: Math.max(1, Math.floor(availableParallelism() / 2)),
   timeout: 180000,
